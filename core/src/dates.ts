@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+// Days are `YYYY-MM-DD` and times `HH:mm`. Neither has a zone, so they read the same everywhere.
+
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+}
+
+export function isTime(text: string): boolean {
+  return /^(?:[01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function isInstant(text: string): boolean {
+  return (
+    /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?:Z|[+-]\d{2}:\d{2})$/.test(text) &&
+    !Number.isNaN(Date.parse(text))
+  );
+}
+
+export function localDay(instant: Date): string {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+export function localTime(instant: Date): string {
+  return format(instant, 'HH:mm');
+}
+
+/** Local midnight. `new Date(day)` would be midnight UTC, which is the day before in the Americas. */
+export function startOfLocalDay(day: string): Date {
+  return parseISO(day);
+}
+
+export function isPastDay(day: string, now: Date): boolean {
+  return day < localDay(now);
+}
+
+const DAY_PATTERNS = { long: 'd MMMM yyyy', weekday: 'EEE d MMM yyyy', short: 'd MMM' } as const;
+
+/** `15 January 2027`, `Fri 15 Jan 2027` or `15 Jan`. */
+export function formatDay(day: string, style: keyof typeof DAY_PATTERNS = 'long'): string {
+  return format(startOfLocalDay(day), DAY_PATTERNS[style]);
+}

@@ -1,0 +1,19 @@
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
+export class Markup {
+  constructor(readonly source: string) {}
+}
+
+type Fragment = Markup | string | number | false | null | undefined | readonly Fragment[];
+
+function render(fragment: Fragment): string {
+  if (fragment instanceof Markup) return fragment.source;
+  if (fragment === false || fragment === null || fragment === undefined) return '';
+  if (typeof fragment === 'object') return fragment.map(render).join('');
+  return String(fragment).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
+}
+
+/** A template tag that escapes all it is given but other `markup`, so users' text stays text by default. */
+export function markup(literals: TemplateStringsArray, ...fragments: Fragment[]): Markup {
+  return new Markup(literals.map((literal, index) => literal + render(fragments[index])).join(''));
+}
