@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite's web build loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// NativeWind's own rem is 14 on phones, which would make them differ from the web build.
+module.exports = withNativeWind(config, {
+  input: './app/global.css',
+  configPath: './tailwind.config.ts',
+  inlineRem: 16,
+});
