@@ -1,0 +1,36 @@
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
+
+import type { Database } from './tables';
+
+const LOCK_WAIT_MS = 10_000;
+
+/** A plain BEGIN fails at its first write when another process has written since its first read. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Puts each migration in a transaction, so that neither a crash nor a second process leaves half of one. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+/** `source` is a file, `:memory:`, or the bytes that `serialize()` gave. */
+export function connectSqlite(source: string | Buffer): Sqlite.Database {
+  const connection = new Sqlite(source, { timeout: LOCK_WAIT_MS });
+  if (!connection.memory) connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  return connection;
+}
+
+export function sqliteDatabase(connection: Sqlite.Database): Database {
+  const config = { database: connection };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new ImmediateDriver(config);
+  dialect.createAdapter = () => new TransactionalAdapter();
+  return new Kysely({ dialect });
+}

@@ -1,0 +1,8 @@
+import path from 'node:path';
+
+// This file and the bundle both lie one folder below server/, so the same steps hold for each.
+export const SAMPLE_FILE = path.resolve(__dirname, '../sample/organisation.json');
+export const WEB_APP_DIR = path.resolve(__dirname, '../../mobile/dist');
+
+export const databaseFileIn = (dataDir: string) => path.join(dataDir, 'site-audit.sqlite');
+export const photoDirIn = (dataDir: string) => path.join(dataDir, 'photos');

@@ -1,0 +1,41 @@
+import type { PhotoFields } from '@site-audit/core';
+
+import { auditWriters } from '../audits/access';
+import type { PhotoRow } from '../db/tables';
+import { refusals } from '../errors';
+import { sha256 } from '../hash';
+import { canonicalId } from '../ids';
+import type { Services } from '../services';
+import { addPhoto } from '../store/photos';
+import type { Caller } from '../store/sessions';
+import { isWholeJpeg } from './jpeg';
+
+export const remoteKeyOf = ({ id }: Pick<PhotoRow, 'id'>) => `photos/${id}.jpg`;
+
+/** The file is durable before its row exists, so a row always has its file. The first upload of an id stands. */
+export async function receivePhoto(
+  { db, photoFiles, now }: Services,
+  { orgId, userId }: Caller,
+  fields: PhotoFields,
+  bytes: Buffer,
+): Promise<string> {
+  const auditId = canonicalId(fields.auditId);
+  const writers = (await auditWriters(db, orgId, auditId)) ?? [userId];
+  if (!writers.includes(userId)) throw refusals.notYours('audit');
+  if (!(await isWholeJpeg(bytes))) throw refusals.notAJpeg();
+
+  const digest = sha256(bytes);
+  await photoFiles.write(digest, bytes);
+  const stored = await addPhoto(db, {
+    orgId,
+    id: canonicalId(fields.id),
+    auditId,
+    uploaderId: userId,
+    caption: fields.caption ?? '',
+    sha256: digest,
+    uploadedAt: now().toISOString(),
+  });
+  if (!writers.includes(stored.uploaderId)) throw refusals.notYours('photo');
+  if (stored.auditId !== auditId) throw refusals.idInUse('photo');
+  return remoteKeyOf(stored);
+}
