@@ -1,6 +1,25 @@
+import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
+
+import { breakpoints, colours, fontFamilies, tones, widths } from './config/tokens';
+
+// Browsers need the fallbacks named. Phones read only the first family, and fall back by themselves.
+const fontFamily = Object.fromEntries(
+  Object.entries(fontFamilies).map(([weight, family]) => [weight, [family, 'system-ui', 'sans-serif']]),
+);
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
-  presets: [require('nativewind/preset')],
+  presets: [nativewind],
+  // Each weight is a family, so `font-bold` must not also embolden it.
+  corePlugins: { fontWeight: false },
+  theme: {
+    screens: { md: `${breakpoints.tablet}px`, lg: `${breakpoints.wide}px` },
+    extend: {
+      colors: { ...colours, ...tones },
+      fontFamily,
+      maxWidth: { content: `${widths.content}px`, sheet: `${widths.sheet}px` },
+      width: { rail: `${widths.rail}px` },
+    },
+  },
 } satisfies Config;

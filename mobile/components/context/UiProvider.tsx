@@ -1,0 +1,17 @@
+import type { PropsWithChildren } from 'react';
+
+import { KeyboardProvider } from '@/components/ui/keyboard';
+
+import { ConfirmProvider } from './ConfirmContext';
+import { ToastProvider } from './ToastContext';
+
+/** Goes inside the safe-area provider and every provider that a sheet reads, and around the navigator. */
+export function UiProvider({ children }: PropsWithChildren) {
+  return (
+    <KeyboardProvider>
+      <ToastProvider>
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </ToastProvider>
+    </KeyboardProvider>
+  );
+}

@@ -1,0 +1,136 @@
+import { FlashList } from '@shopify/flash-list';
+import { foldForSearch, searchMatcher } from '@site-audit/core';
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { pressOnSpace } from './pressOnSpace';
+import { SearchField } from './SearchField';
+import { SectionHeading } from './SectionHeading';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
+
+export interface PickerItem {
+  key: string;
+  label: string;
+  /** A second line, which is searched too. */
+  detail?: string;
+}
+
+interface PickerListProps {
+  title: string;
+  items: readonly PickerItem[];
+  selectedKey?: string | null;
+  onSelect: (key: string) => void;
+  /** Items to move to the top until a search starts. */
+  pinnedKeys?: readonly string[];
+  pinnedTitle?: string;
+  searchLabel?: string;
+  /** Shown when there are no items at all. */
+  emptyMessage?: string;
+}
+
+/** An item, or a heading's text. */
+type Row = PickerItem | string;
+
+const NO_POSITION_KEEPING = { disabled: true };
+
+/** Choosing doesn't close it, so that one sheet can take several steps. Give each step its own `key`. */
+export function PickerSheet({
+  visible,
+  onClose,
+  subtitle,
+  footer,
+  ...list
+}: PickerListProps & Pick<SheetProps, 'visible' | 'onClose' | 'subtitle' | 'footer'>) {
+  return (
+    <Sheet fill visible={visible} onClose={onClose} title={list.title} subtitle={subtitle} footer={footer}>
+      <PickerList {...list} />
+    </Sheet>
+  );
+}
+
+function withPinned(items: readonly PickerItem[], keys: readonly string[], title: string): readonly Row[] {
+  const pinned = new Set(keys.flatMap((key) => items.find((item) => item.key === key) ?? []));
+  if (pinned.size === 0) return items;
+  const others = items.filter((item) => !pinned.has(item));
+  return [title, ...pinned, ...(others.length > 0 ? ['Others'] : []), ...others];
+}
+
+function PickerList({
+  title,
+  items,
+  selectedKey,
+  onSelect,
+  pinnedKeys = [],
+  pinnedTitle = 'Recent',
+  searchLabel = 'Search',
+  emptyMessage = 'There is nothing to choose from yet.',
+}: PickerListProps) {
+  const [query, setQuery] = useState('');
+  const folded = useMemo(() => items.map(({ label, detail = '' }) => foldForSearch(`${label} ${detail}`)), [items]);
+  const matches = searchMatcher(query);
+  const rows = query.trim()
+    ? items.filter((_, index) => matches(folded[index] ?? ''))
+    : withPinned(items, pinnedKeys, pinnedTitle);
+
+  if (items.length === 0) return <EmptyState icon={SearchX} message={emptyMessage} />;
+  return (
+    <>
+      <SearchField label={searchLabel} value={query} onChangeText={setQuery} className="px-[20px] pb-2" />
+      {rows.length === 0 ? (
+        <EmptyState icon={SearchX} title="No matches" message="Check the spelling, or try fewer words." />
+      ) : (
+        <View role="radiogroup" aria-label={title} className="flex-1">
+          <FlashList
+            // A new search starts at the top.
+            key={query}
+            data={rows}
+            keyExtractor={(row) => (typeof row === 'string' ? `heading:${row}` : `item:${row.key}`)}
+            getItemType={(row) => typeof row}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={NO_POSITION_KEEPING}
+            renderItem={({ item: row }) =>
+              typeof row === 'string' ? (
+                <SectionHeading title={row} className="px-[20px] pb-1 pt-3" />
+              ) : (
+                <Option item={row} checked={row.key === selectedKey} onSelect={onSelect} />
+              )
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+function Option({
+  item,
+  checked,
+  onSelect,
+}: { item: PickerItem; checked: boolean } & Pick<PickerListProps, 'onSelect'>) {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={checked}
+      onPress={() => onSelect(item.key)}
+      className={`min-h-14 flex-row items-center gap-3 border-b border-line px-[20px] py-2.5 active:bg-pressed ${checked ? 'bg-tint' : ''}`}
+      {...pressOnSpace}
+    >
+      <View className="flex-1">
+        <Text weight={checked ? 'semibold' : 'medium'} tone={checked ? 'primary' : 'default'}>
+          {item.label}
+        </Text>
+        {item.detail ? (
+          <Text variant="small" tone="muted">
+            {item.detail}
+          </Text>
+        ) : null}
+      </View>
+      {checked && <Icon icon={Check} tone="primary" size={20} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type Glyph } from './Icon';
+import { pressOnSpace } from './pressOnSpace';
+import { Text } from './Text';
+
+interface SwitchRowProps {
+  label: string;
+  hint?: string;
+  icon?: Glyph;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so a gloved thumb can't miss it. */
+export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={`min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-tint ${disabled ? 'opacity-50' : ''}`}
+      {...pressOnSpace}
+    >
+      {icon && <Icon icon={icon} tone="primary" size={20} />}
+      <View className="flex-1">
+        <Text weight="medium">{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <View
+        className={`w-[52px] rounded-full p-[3px] ${value ? 'items-end bg-primary' : 'items-start bg-neutral-solid'}`}
+      >
+        <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-surface">
+          {value && <Icon icon={Check} tone="primary" size={16} />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,20 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+
+import { fontFamilies } from './tokens';
+
+const FILES = {
+  [fontFamilies.regular]: Inter_400Regular,
+  [fontFamilies.medium]: Inter_500Medium,
+  [fontFamilies.semibold]: Inter_600SemiBold,
+  [fontFamilies.bold]: Inter_700Bold,
+};
+
+/** True once text can be drawn. If Inter fails to load, the app goes on in the system's typeface. */
+export function useAppFonts(): boolean {
+  const [loaded, error] = useFonts(FILES);
+  return loaded || error !== null;
+}
