@@ -21,10 +21,12 @@ const REQUEST_TIMEOUT_MS = 20 * 60_000;
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   /** The built web app. Without it, only the API is served. */
   webAppDir?: string;
+  /** For a plugin that has to see each route as it is added. */
+  beforeRoutes?: (app: Api) => void;
 }
 
 /** Nothing is loaded until `ready`, `listen` or `inject`, so the caller can still add hooks and routes of its own. */
-export function buildApp(services: Services, { webAppDir, ...options }: AppOptions = {}): Api {
+export function buildApp(services: Services, { webAppDir, beforeRoutes, ...options }: AppOptions = {}): Api {
   const app = Fastify({
     ...options,
     bodyLimit: LIMITS.jsonBodyBytes,
@@ -43,6 +45,7 @@ export function buildApp(services: Services, { webAppDir, ...options }: AppOptio
   app.setNotFoundHandler((request, reply) => replyWithError(refusals.notFound('page'), request, reply));
   app.removeContentTypeParser('text/plain');
   app.decorateRequest('caller');
+  beforeRoutes?.(app);
 
   app.register(async (api: Api) => {
     api.addHook('onRequest', async (_request, reply) => {

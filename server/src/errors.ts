@@ -35,8 +35,8 @@ export const refusals = {
   notYours: (what: 'audit' | 'photo' | 'action') =>
     new ApiError(403, 'not_yours', `This ${what} belongs to someone else.`),
   notFound: (what: string) => new ApiError(404, 'not_found', `There is no such ${what}.`),
-  templateRetired: (name: string, version: number, reason: string) =>
-    new ApiError(409, 'template_retired', `Version ${version} of “${name}” has been retired: ${reason}`),
+  templateRetired: (reason: string) =>
+    new ApiError(409, 'template_retired', `This version of the checklist has been retired: ${reason}`),
   idInUse: (what: 'photo' | 'action') =>
     new ApiError(409, 'id_in_use', `This ${what} is already stored with another audit.`),
   bodyTooLarge: () =>

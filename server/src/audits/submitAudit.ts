@@ -86,7 +86,7 @@ export async function submitAudit(
     const revisions = await listRevisionSummaries(transaction, orgId, auditId);
     const own = revisions.filter((each) => each.authorId === userId);
     const retiredReason = own.length > 0 ? null : await findRetiredReason(transaction, templateKey);
-    if (retiredReason !== null) throw refusals.templateRetired(checklist.name, templateVersion, retiredReason);
+    if (retiredReason !== null) throw refusals.templateRetired(retiredReason);
     if (!verdict.accepted) throw refusals.invalidAnswers(verdict.reason);
 
     const content = contentOf(sent, verdict.answers);

@@ -1,5 +1,13 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+} from 'kysely';
 
 import type { Database } from './tables';
 
@@ -33,4 +41,9 @@ export function sqliteDatabase(connection: Sqlite.Database): Database {
   dialect.createDriver = () => new ImmediateDriver(config);
   dialect.createAdapter = () => new TransactionalAdapter();
   return new Kysely({ dialect });
+}
+
+/** Writes a consistent copy to a new file, while other processes go on writing. */
+export async function copySqlite(db: Database, file: string): Promise<void> {
+  await sql`vacuum into ${file}`.execute(db);
 }

@@ -45,7 +45,6 @@ export async function webAppRoutes(app: FastifyInstance, { root }: { root: strin
     setHeaders(reply, file) {
       const isHashed = HASHED_NAME.test(path.basename(file));
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
-      reply.header('vary', 'accept-encoding');
     },
   });
 }

@@ -9,10 +9,11 @@ export interface PhotoFiles {
   read(sha256: string): Promise<Buffer>;
 }
 
-async function syncFolder(folder: string): Promise<void> {
-  // Windows can't open a folder for syncing.
+/** Flushes a file or a folder. */
+export async function syncToDisk(place: string): Promise<void> {
+  // Windows can't sync what is opened for reading, nor open a folder otherwise.
   if (process.platform === 'win32') return;
-  const handle = await open(folder, 'r');
+  const handle = await open(place, 'r');
   await handle.sync().finally(() => handle.close());
 }
 
@@ -30,7 +31,7 @@ export function diskPhotoFiles(root: string): PhotoFiles {
         await rm(partial, { force: true });
         throw error;
       }
-      await Promise.all([syncFolder(path.dirname(file)), syncFolder(root)]);
+      await Promise.all([syncToDisk(path.dirname(file)), syncToDisk(root)]);
     },
     read: (sha256) => readFile(pathOf(sha256)),
   };

@@ -48,3 +48,7 @@ export async function updateOrganisation(db: Database, id: string, changes: Part
     .where('id', '=', id)
     .execute();
 }
+
+export async function pingDatabase(db: Database): Promise<void> {
+  await db.selectFrom('organisations').select('id').limit(1).execute();
+}
