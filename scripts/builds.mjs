@@ -66,8 +66,6 @@ async function writeServiceWorker(output) {
     swDest: path.join(output, 'service-worker.js'),
     globDirectory: output,
     globPatterns: ['**/*'],
-    // Workbox's default skips node_modules, and Expo files SQLite's WebAssembly and the fonts under that name.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     ignoreURLParametersMatching: [/./],
     clientsClaim: true,

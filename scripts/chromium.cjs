@@ -6,12 +6,13 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 
 /** CHROMIUM_PATH, then PATH. Undefined leaves the choice to Playwright. */
 function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH && !existsSync(CHROMIUM_PATH)) {
-    throw new Error(`CHROMIUM_PATH names ${CHROMIUM_PATH}, which does not exist.`);
+  const configured = process.env.CHROMIUM_PATH;
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  if (configured && !existsSync(configured)) {
+    throw new Error(`CHROMIUM_PATH names ${configured}, which does not exist.`);
   }
-  const candidates = NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
-  return CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
+  const candidates = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  return configured || candidates.find((candidate) => existsSync(candidate));
 }
 
 /** Keeps Chromium from calling its maker's servers. */
