@@ -1,5 +1,5 @@
 import { isAnswered } from './answers';
-import { parseNumber } from './numbers';
+import { isSameNumber } from './numbers';
 import type { AnswerValue, Question } from './records';
 
 /** Whether the answer to `parent` is the one that a condition's `equals` asks for. */
@@ -8,7 +8,7 @@ export function conditionHolds(parent: Question, value: AnswerValue, equals: str
   if (Array.isArray(value)) return value.includes(equals);
   switch (parent.type) {
     case 'number':
-      return Number(value) === Number(parseNumber(equals, null) ?? NaN);
+      return isSameNumber(value, equals);
     case 'text':
     case 'textarea':
       return value.trim() === equals.trim();

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 // Days are `YYYY-MM-DD` and times `HH:mm`. Neither has a zone, so they read the same everywhere.
 
 export function isDay(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+  return /^(?!0000)\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
 export function isTime(text: string): boolean {
@@ -15,6 +15,7 @@ export function isTime(text: string): boolean {
 export function isInstant(text: string): boolean {
   return (
     /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?:Z|[+-]\d{2}:\d{2})$/.test(text) &&
+    isDay(text.slice(0, 10)) &&
     !Number.isNaN(Date.parse(text))
   );
 }

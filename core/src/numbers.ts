@@ -32,6 +32,18 @@ export function isStoredNumber(text: string): boolean {
   return /^-?\d+(?:\.\d+)?$/.test(text);
 }
 
+/** Compares digits, since floating point can't tell two long serial numbers apart. */
+export function isSameNumber(stored: string, written: string): boolean {
+  const other = parseNumber(written, null);
+  if (other === null || !isStoredNumber(stored)) return false;
+  const places = Math.max(stored.length, other.length);
+  const scaled = (number: string) => {
+    const [whole = '', fraction = ''] = number.split('.');
+    return BigInt(whole + fraction.padEnd(places, '0'));
+  };
+  return scaled(stored) === scaled(other);
+}
+
 /** Says why `parseNumber` refused this text. */
 export function explainRefusedNumber(typed: string): string {
   const asDecimal = parseNumber(typed, null);

@@ -23,16 +23,26 @@ export function foldIdentifier(text: string): string {
   return text.trim().toLowerCase();
 }
 
-// Unicode gives these letters no decomposition, yet people type them without the stroke.
-const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+// Unicode gives these no decomposition, yet people type them either way. Phones curl an apostrophe by themselves.
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '’': "'",
+};
 
 /** Drops case and accents, for comparing a search with what it searches. */
 export function foldForSearch(text: string): string {
   return text
-    .toLowerCase()
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/\p{Mn}/gu, '')
-    .replace(/[øłđıßæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+    .replace(/[øłđıßæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
 /** Tests text that went through `foldForSearch`: every word of the query must occur, in any order. */
