@@ -45,7 +45,7 @@ export function Banner({ message, title, tone = 'info', icon, action, strip, cla
           </Text>
         </View>
       </View>
-      {action && <Button variant="secondary" compact className="max-w-full" {...action} />}
+      {action && <Button variant="secondary" compact {...action} />}
     </View>
   );
 }

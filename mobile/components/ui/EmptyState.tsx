@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
           {message}
         </Text>
       ) : null}
-      {action && <Button className="mt-3 max-w-full" {...action} />}
+      {action && <Button className="mt-3" {...action} />}
     </View>
   );
 }
