@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 
 import { STRONG_PASSWORD_COST, type PasswordCost } from './auth/passwords';
+import { groupedCommits, separateCommits, type Commit } from './db/commits';
 import { migrate } from './db/migrations';
 import { postgresDatabase } from './db/postgres';
 import { connectSqlite, sqliteDatabase } from './db/sqlite';
@@ -13,6 +14,8 @@ import type { Settings } from './settings';
 /** What routes and commands work with. Whoever opens these closes them, with `db.destroy()`. */
 export interface Services {
   db: Database;
+  /** A transaction for writes that many clients make at once. */
+  commit: Commit;
   photoFiles: PhotoFiles;
   now: () => Date;
   passwordCost: PasswordCost;
@@ -36,6 +39,7 @@ export async function openServices({
   }
   return {
     db,
+    commit: databaseUrl ? separateCommits(db) : groupedCommits(db),
     photoFiles: diskPhotoFiles(photoDirIn(dataDir)),
     now: () => new Date(),
     passwordCost: STRONG_PASSWORD_COST,

@@ -1,8 +1,10 @@
 import { array, boolean, mixed, number, object, string, type InferType } from 'yup';
 
 import { LIMITS } from '../limits';
-import { counterField, idField, instantField, textField, uuidField } from './fields';
+import type { Answer, Photo } from '../records';
+import { counterField, idField, instantField, recordListField, textField, uuidField } from './fields';
 import { actionSchema, auditSchema, organisationSchema, subjectSchema, templateSchema, userSchema } from './records';
+import { ANSWER_VALUE, ID, INSTANT, orAbsent, textUpTo, UUID } from './rules';
 
 // Validate these with `strict: true`: yup otherwise casts, and would take 5 for "5".
 
@@ -48,13 +50,8 @@ export const photoFieldsSchema = object({
 
 export const photoReplySchema = object({ remoteKey: string().required() });
 
-const answerValueField = mixed(
-  (value): value is string | string[] =>
-    typeof value === 'string' || (Array.isArray(value) && value.every((each) => typeof each === 'string')),
-)
-  .typeError('${path} must be text, a list of texts or null')
-  .nullable()
-  .defined();
+type SubmittedAnswer = Omit<Answer, 'auditId'>;
+type SubmittedPhoto = Pick<Photo, 'id' | 'questionId' | 'caption' | 'takenAt'> & { remoteKey: string };
 
 export const auditSubmissionSchema = object({
   templateId: idField().required(),
@@ -63,24 +60,13 @@ export const auditSubmissionSchema = object({
   updatedAt: instantField().required(),
   sequence: counterField().nullable(),
   copyOf: uuidField().nullable(),
-  answers: array(
-    object({
-      id: uuidField().required(),
-      questionId: idField().required(),
-      value: answerValueField,
-      updatedAt: instantField().required(),
-    }).required(),
-  )
-    .max(LIMITS.questionsPerTemplate)
-    .required(),
-  photos: array(
-    object({
-      id: uuidField().required(),
-      questionId: idField().nullable(),
-      remoteKey: string().required(),
-      caption: textField(LIMITS.captionLength).defined(),
-      takenAt: instantField().required(),
-    }).required(),
+  answers: recordListField<SubmittedAnswer>(
+    { id: UUID, questionId: ID, value: ANSWER_VALUE, updatedAt: INSTANT },
+    LIMITS.questionsPerTemplate,
+  ).required(),
+  photos: recordListField<SubmittedPhoto>(
+    { id: UUID, questionId: orAbsent(ID), remoteKey: ID, caption: textUpTo(LIMITS.captionLength), takenAt: INSTANT },
+    LIMITS.questionsPerTemplate * LIMITS.photosPerQuestion,
   ).required(),
 });
 

@@ -1,4 +1,4 @@
-import { judgeSubmission, type AuditReply, type AuditSubmission } from '@site-audit/core';
+import { judgeSubmission, type AuditReply, type AuditSubmission, type Checklist } from '@site-audit/core';
 
 import type { Database } from '../db/tables';
 import { refusals } from '../errors';
@@ -36,13 +36,16 @@ function contentOf(sent: AuditSubmission, answers: AuditSubmission['answers']): 
   };
 }
 
-/** Equal for two submissions that differ only in their timestamps and in the order of their lists. */
-function fingerprintOf({ answers, photos, ...audit }: AuditSubmission): string {
-  const lines = [
-    ...answers.map(({ id, questionId, value }) => JSON.stringify([id, questionId, value])),
-    ...photos.map(({ id, questionId, remoteKey, caption }) => JSON.stringify([id, questionId, remoteKey, caption])),
-  ];
-  return sha256(JSON.stringify({ ...audit, updatedAt: null }) + lines.sort().join(''));
+/** Equal for two submissions that differ only in their timestamps, their answers' ids and the order of their lists. */
+function fingerprintOf(checklist: Checklist, { answers, photos, ...audit }: AuditSubmission): string {
+  const values = new Map(answers.map((answer) => [answer.questionId, answer.value]));
+  return sha256(
+    JSON.stringify([
+      { ...audit, updatedAt: null },
+      checklist.items.map(({ question }) => values.get(question.id)),
+      photos.map(({ id, questionId, caption }) => JSON.stringify([id, questionId, caption])).sort(),
+    ]),
+  );
 }
 
 async function checkPhotos(db: Database, orgId: string, auditId: string, writers: string[], sent: AuditSubmission) {
@@ -62,7 +65,7 @@ async function closeOriginal(db: Database, { orgId, userId }: Caller, originalId
 
 /** One transaction, which any refusal rolls back. It resolves after the commit. */
 export async function submitAudit(
-  { db, now }: Services,
+  { commit, now }: Services,
   checklists: ChecklistCache,
   caller: Caller,
   id: string,
@@ -77,7 +80,7 @@ export async function submitAudit(
   const verdict = judgeSubmission(checklist, sent);
   const syncedAt = now().toISOString();
 
-  return db.transaction().execute(async (transaction) => {
+  return commit(async (transaction) => {
     const audit = { orgId, id: auditId, templateId, templateVersion, subjectId, updatedAt: syncedAt };
     const assigneeId = await closeOrAddAudit(transaction, { ...audit, assignedTo: userId });
     const writers = [assigneeId, ...(await listPastAssignees(transaction, orgId, auditId))];
@@ -90,7 +93,7 @@ export async function submitAudit(
     if (!verdict.accepted) throw refusals.invalidAnswers(verdict.reason);
 
     const content = contentOf(sent, verdict.answers);
-    const fingerprint = fingerprintOf(content);
+    const fingerprint = fingerprintOf(checklist, content);
     let revision = own.find((each) => each.fingerprint === fingerprint);
     if (!revision) {
       if (!(await findSubject(transaction, orgId, subjectId))) throw refusals.unknownSubject();

@@ -12,6 +12,7 @@ import {
 import type { Database } from './tables';
 
 const LOCK_WAIT_MS = 10_000;
+const MOST_STATEMENTS = 200;
 
 /** A plain BEGIN fails at its first write when another process has written since its first read. */
 class ImmediateDriver extends SqliteDriver {
@@ -35,8 +36,25 @@ export function connectSqlite(source: string | Buffer): Sqlite.Database {
   return connection;
 }
 
+/** Kysely prepares each statement anew, which for a short one takes longer than running it. */
+function keepingStatements(connection: Sqlite.Database) {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    prepare(text: string) {
+      if (statements.size > MOST_STATEMENTS) statements.clear();
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+    close: () => void connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+}
+
 export function sqliteDatabase(connection: Sqlite.Database): Database {
-  const config = { database: connection };
+  const config = { database: keepingStatements(connection) };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new ImmediateDriver(config);
   dialect.createAdapter = () => new TransactionalAdapter();
