@@ -3,12 +3,16 @@ import Fastify, { type FastifyServerOptions } from 'fastify';
 import type { YupTypeProvider } from 'fastify-type-provider-yup';
 import type { AnySchema } from 'yup';
 
+import { createChecklistCache } from './audits/checklistCache';
 import { identifyCaller } from './auth/sessions';
 import { refusals } from './errors';
 import { checked, type Api } from './http/api';
 import { replyWithError } from './http/errorReplies';
 import { webAppRoutes } from './http/webApp';
+import type { MailOptions } from './mail/mailOptions';
+import { Outbox } from './mail/outbox';
 import { accountRoutes } from './routes/account';
+import { actionRoutes } from './routes/actions';
 import { auditRoutes } from './routes/audits';
 import { listRoutes } from './routes/lists';
 import { photoRoutes } from './routes/photos';
@@ -21,12 +25,13 @@ const REQUEST_TIMEOUT_MS = 20 * 60_000;
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   /** The built web app. Without it, only the API is served. */
   webAppDir?: string;
+  mail?: MailOptions;
   /** For a plugin that has to see each route as it is added. */
   beforeRoutes?: (app: Api) => void;
 }
 
 /** Nothing is loaded until `ready`, `listen` or `inject`, so the caller can still add hooks and routes of its own. */
-export function buildApp(services: Services, { webAppDir, beforeRoutes, ...options }: AppOptions = {}): Api {
+export function buildApp(services: Services, { webAppDir, mail = {}, beforeRoutes, ...options }: AppOptions = {}): Api {
   const app = Fastify({
     ...options,
     bodyLimit: LIMITS.jsonBodyBytes,
@@ -47,6 +52,11 @@ export function buildApp(services: Services, { webAppDir, beforeRoutes, ...optio
   app.decorateRequest('caller');
   beforeRoutes?.(app);
 
+  const checklists = createChecklistCache(services.db);
+  app.decorate('outbox', new Outbox(services, checklists, mail, app.log));
+  app.addHook('onReady', async () => app.outbox.start());
+  app.addHook('onClose', () => app.outbox.stop());
+
   app.register(async (api: Api) => {
     api.addHook('onRequest', async (_request, reply) => {
       reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
@@ -60,7 +70,8 @@ export function buildApp(services: Services, { webAppDir, beforeRoutes, ...optio
       accountRoutes(signedIn, services);
       listRoutes(signedIn, services);
       photoRoutes(signedIn, services);
-      auditRoutes(signedIn, services);
+      auditRoutes(signedIn, services, checklists);
+      actionRoutes(signedIn, services, checklists);
     });
   });
   if (webAppDir) app.register(webAppRoutes, { root: webAppDir });

@@ -15,6 +15,7 @@ import { exportOrganisation } from './export/exportOrganisation';
 import type { RunningServer } from './http/listen';
 import { registerOpenApi } from './http/openApi';
 import { importFromFile } from './import/importOrganisation';
+import { sendTestMail } from './mail/mailTest';
 import { databaseFileIn } from './paths';
 import { openServices, type Services } from './services';
 import { readSettings } from './settings';
@@ -130,6 +131,11 @@ program
       return `Backed up the database and ${countOf(photos, 'photo')} to ${folder}.`;
     });
   });
+
+program
+  .command('mail-test <address>')
+  .description('send one test e-mail with the present mail settings')
+  .action(async (address: string) => console.log(await sendTestMail(readSettings(), address)));
 
 program
   .command('openapi')

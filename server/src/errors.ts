@@ -39,6 +39,8 @@ export const refusals = {
     new ApiError(409, 'template_retired', `This version of the checklist has been retired: ${reason}`),
   idInUse: (what: 'photo' | 'action') =>
     new ApiError(409, 'id_in_use', `This ${what} is already stored with another audit.`),
+  alreadyEmailed: () =>
+    new ApiError(409, 'already_emailed', 'This action’s e-mail has gone to another assignee. Raise a new action.'),
   bodyTooLarge: () =>
     new ApiError(
       413,
@@ -55,6 +57,7 @@ export const refusals = {
   missingPhotos: (missingPhotoIds: string[]) =>
     new ApiError(422, 'missing_photos', 'Some photos have not reached the server yet.', { missingPhotoIds }),
   auditNotStored: () => new ApiError(422, 'audit_not_stored', 'The audit of this action has not reached the server.'),
+  unknownQuestion: () => new ApiError(422, 'unknown_question', 'The linked question is not in this audit’s checklist.'),
   unknownAssignee: () => new ApiError(422, 'unknown_assignee', 'The server does not know this assignee.'),
   tooManySignIns: (minutes: number) =>
     new ApiError(429, 'too_many_sign_ins', `Too many failed sign-ins. Try again in ${minutes} minutes.`, {

@@ -4,10 +4,15 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { ValidationError, type AnySchema, type InferType } from 'yup';
 
 import { refusals } from '../errors';
+import type { Outbox } from '../mail/outbox';
 import type { Caller } from '../store/sessions';
 import { describeProblem } from '../validation';
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    outbox: Outbox;
+  }
+
   interface FastifyRequest {
     /** Set on the routes that need a token, before the body is read. */
     caller: Caller;

@@ -17,7 +17,7 @@ export interface Assignment {
   subject: Pick<Subject, 'type' | 'name' | 'reference'>;
   templateName: string;
   finding: { question: Question; value: AnswerValue } | null;
-  /** Of the linked question, in the order taken. */
+  /** Of the linked question. */
   photos: { caption: string; source: ImageSource }[];
   /** The action's page in the web service. */
   link: string | null;

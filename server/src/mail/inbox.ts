@@ -7,8 +7,6 @@ import { SMTPServer } from 'smtp-server';
 import { dueDateInCalendar } from './calendar';
 import { titleInSubjectLine } from './wording';
 
-export const INBOX_MAIL_FROM = 'site-audit@example.com';
-
 export interface ReceivedMail {
   to: string;
   mail: ParsedMail;

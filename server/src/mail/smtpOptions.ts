@@ -3,6 +3,8 @@ import { unescape } from 'node:querystring';
 
 import type { SMTPTransportOptions } from 'nodemailer';
 
+import { OperatorError } from '../errors';
+
 const URL_OPTIONS = ['requireTLS', 'ignoreTLS', 'tls.rejectUnauthorized', 'tls.servername', 'name', 'greetingTimeout'];
 
 /** Shorter than the wait for a reply, so that Resend doesn't find a dead connection still holding its action. */
@@ -12,7 +14,7 @@ const loopback = new BlockList();
 loopback.addSubnet('127.0.0.0', 8);
 loopback.addAddress('::1', 'ipv6');
 
-function isLoopback(host: string): boolean {
+export function isLoopback(host: string): boolean {
   const family = isIP(host);
   return family !== 0 && loopback.check(host, family === 6 ? 'ipv6' : 'ipv4');
 }
@@ -21,13 +23,13 @@ function readUrl(smtpUrl: string): URL {
   const url = URL.canParse(smtpUrl) ? new URL(smtpUrl) : null;
   // No message repeats the URL, since it may hold a password.
   if (!url?.hostname || !['smtp:', 'smtps:'].includes(url.protocol) || url.pathname.length > 1 || url.hash) {
-    throw new Error(
+    throw new OperatorError(
       'SMTP_URL must look like smtp://user:password@host:587 or smtps://user:password@host:465, ' +
         'with any /, ? or # in the password percent-encoded.',
     );
   }
   if ([...url.searchParams.keys()].some((option) => !URL_OPTIONS.includes(option))) {
-    throw new Error(`SMTP_URL takes only these options: ${URL_OPTIONS.join(', ')}.`);
+    throw new OperatorError(`SMTP_URL takes only these options: ${URL_OPTIONS.join(', ')}.`);
   }
   return url;
 }
@@ -35,7 +37,7 @@ function readUrl(smtpUrl: string): URL {
 function readFlag(query: URLSearchParams, option: string): boolean | undefined {
   const value = query.get(option);
   if (value === null) return undefined;
-  if (value !== 'true' && value !== 'false') throw new Error(`In SMTP_URL, ${option} must be true or false.`);
+  if (value !== 'true' && value !== 'false') throw new OperatorError(`In SMTP_URL, ${option} must be true or false.`);
   return value === 'true';
 }
 
@@ -56,7 +58,7 @@ export function smtpOptions(smtpUrl: string): SMTPTransportOptions {
   // A relay on this machine commonly offers STARTTLS with a certificate that nobody has signed.
   const verifiesByDefault = !isLocal || secure || requireTLS;
   const greetingTimeout = Number(query.get('greetingTimeout') ?? GREETING_MS);
-  if (!(greetingTimeout > 0)) throw new Error('In SMTP_URL, greetingTimeout must be a number of milliseconds.');
+  if (!(greetingTimeout > 0)) throw new OperatorError('In SMTP_URL, greetingTimeout must be a number of milliseconds.');
 
   return {
     host,

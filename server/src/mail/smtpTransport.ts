@@ -1,17 +1,26 @@
 import { cutToLength } from '@site-audit/core';
-import { createTransport, type NodemailerError } from 'nodemailer';
+import { createTransport, type NodemailerError, type SMTPTransportOptions } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 
+import { OperatorError } from '../errors';
 import { oneLine } from './plainText';
-import { smtpOptions } from './smtpOptions';
-import { MailError, type Mailbox, type MailTransport } from './transport';
+import { isLoopback, smtpOptions } from './smtpOptions';
+import { MailError, NO_ANSWER_IN_TIME, type Mailbox, type MailTransport } from './transport';
 
 const QUOTED_REPLY_LENGTH = 200;
+
+/** Good enough for a local test inbox. Any other mail server needs a real address, or its mail is taken for spam. */
+function defaultSender({ host = '' }: SMTPTransportOptions): string {
+  if (isLoopback(host)) return 'site-audit@localhost';
+  throw new OperatorError('With this SMTP_URL, set MAIL_FROM to the address that e-mails come from.');
+}
 
 function readSender(mailFrom: string): Mailbox {
   const [sender, another] = addressparser(mailFrom, { flatten: true });
   if (!sender?.address.includes('@') || another) {
-    throw new Error('MAIL_FROM must be one address, such as audits@example.com or "Audits <audits@example.com>".');
+    throw new OperatorError(
+      'MAIL_FROM must be one address, such as audits@example.com or "Audits <audits@example.com>".',
+    );
   }
   return sender;
 }
@@ -33,15 +42,16 @@ function explain(cause: NodemailerError): MailError {
   }
   if (responseCode >= 500) return failure(`The mail server turned this server away: ${reply}`);
   if (responseCode >= 400) return failure(`The mail server can’t take the e-mail just now: ${reply}`);
-  if (code === 'ETIMEDOUT' || code === 'EABORT') return failure('The mail server did not answer in time.');
+  if (code === 'ETIMEDOUT' || code === 'EABORT') return failure(NO_ANSWER_IN_TIME);
   return failure('The mail server can’t be reached, or dropped the connection.');
 }
 
 /** Throws at once, naming the setting, when one of them can't be used. Each message has a connection of its own. */
-export function createSmtpTransport(smtpUrl: string, mailFrom: string): MailTransport {
-  const sender = readSender(mailFrom);
+export function createSmtpTransport(smtpUrl: string, mailFrom?: string): MailTransport {
+  const options = smtpOptions(smtpUrl);
+  const sender = readSender(mailFrom ?? defaultSender(options));
   const domain = sender.address.slice(sender.address.lastIndexOf('@') + 1);
-  const smtp = createTransport(smtpOptions(smtpUrl));
+  const smtp = createTransport(options);
   return {
     async send({ id, senderName, ...message }, signal) {
       await smtp

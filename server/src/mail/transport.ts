@@ -29,6 +29,8 @@ export interface MailTransport {
   send(message: MailMessage, signal: AbortSignal): Promise<void>;
 }
 
+export const NO_ANSWER_IN_TIME = 'The mail server did not answer in time.';
+
 /** Its message is a sentence for the auditor; its cause has the detail for the operator. */
 export class MailError extends Error {
   override name = 'MailError';

@@ -1,6 +1,6 @@
 import { auditReplySchema, auditSubmissionSchema } from '@site-audit/core';
 
-import { createChecklistCache } from '../audits/checklistCache';
+import type { ChecklistCache } from '../audits/checklistCache';
 import { submitAudit } from '../audits/submitAudit';
 import type { Api } from '../http/api';
 import { idParamsSchema } from '../ids';
@@ -13,8 +13,7 @@ const schema = {
   response: { 200: auditReplySchema },
 };
 
-export function auditRoutes(api: Api, services: Services): void {
-  const checklists = createChecklistCache(services.db);
+export function auditRoutes(api: Api, services: Services, checklists: ChecklistCache): void {
   api.put('/audits/:id', { schema }, ({ caller, params, body }) =>
     submitAudit(services, checklists, caller, params.id, body),
   );

@@ -10,6 +10,10 @@ export function toUser({ id, orgId, email, displayName, role }: UserRow): User {
 const usersOf = (db: Database, orgId: string) => db.selectFrom('users').selectAll().where('orgId', '=', orgId);
 const activeUsersOf = (db: Database, orgId: string) => usersOf(db, orgId).where('active', '=', 1);
 
+export function findUser(db: Database, orgId: string, id: string) {
+  return usersOf(db, orgId).where('id', '=', id).executeTakeFirst();
+}
+
 export function findActiveUser(db: Database, orgId: string, id: string) {
   return activeUsersOf(db, orgId).where('id', '=', id).executeTakeFirst();
 }
