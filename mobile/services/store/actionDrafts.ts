@@ -1,0 +1,31 @@
+import type { ActionFields } from '@site-audit/core';
+
+import { startAudit } from './auditChanges';
+import { sql } from './sql';
+import type { Scope } from './store';
+
+/** A half-written action, under the id that it will have, or already has if it is being edited. Never queued. */
+export interface ActionDraft {
+  id: string;
+  auditId: string;
+  fields: ActionFields;
+}
+
+export async function listDrafts({ all, account }: Scope, auditId: string): Promise<ActionDraft[]> {
+  const rows = await all<{ id: string; fields: string }>(
+    sql`SELECT id, fields FROM actionDrafts WHERE account = ${account} AND auditId = ${auditId} ORDER BY rowid`,
+  );
+  return rows.map(({ id, fields }) => ({ id, auditId, fields: JSON.parse(fields) as ActionFields }));
+}
+
+export async function putDraft(scope: Scope, { id, auditId, fields }: ActionDraft): Promise<void> {
+  await startAudit(scope, auditId);
+  await scope.run(sql`
+    INSERT INTO actionDrafts (id, account, auditId, fields)
+    VALUES (${id}, ${scope.account}, ${auditId}, ${JSON.stringify(fields)})
+    ON CONFLICT DO UPDATE SET fields = excluded.fields`);
+}
+
+export async function deleteDraft({ run, account }: Scope, id: string): Promise<void> {
+  await run(sql`DELETE FROM actionDrafts WHERE account = ${account} AND id = ${id}`);
+}

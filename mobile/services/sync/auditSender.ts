@@ -1,0 +1,170 @@
+import { isAnswered, type AuditSubmission, type SyncItemKind } from '@site-audit/core';
+
+import type { Api } from '../api/api';
+import { ApiError, isFailure } from '../api/apiError';
+import { AppError, describeError } from '../errors';
+import type { FileStore } from '../ports';
+import { listActions } from '../store/actions';
+import { listAnswers } from '../store/answers';
+import { readAudit } from '../store/auditQueries';
+import { listPhotos } from '../store/photos';
+import { listQueue, type QueueItem } from '../store/queue';
+import type { Scope, Store } from '../store/store';
+import * as outcomes from '../store/syncOutcomes';
+
+export interface Delivery {
+  store: Store;
+  api: Api;
+  files: FileStore;
+  signal: AbortSignal;
+  /** Why sending had to stop through no fault of the item, such as a lost signal; null while it may go on. */
+  interruption(item: QueueItem): string | null;
+  /** Wraps each item's sending, so that screens can show it. */
+  track(item: QueueItem, sending: () => Promise<void>): Promise<void>;
+  /** Told of every error, so that a 401 can pause the queue. */
+  onError(error: unknown): void;
+}
+
+/** Enough to keep a slow link full across round trips, and few enough that each photo finishes soon. */
+const ITEMS_AT_ONCE = 3;
+
+export const INTERRUPTED = 'Sending was interrupted. It will resume by itself.';
+
+class MissingFileError extends AppError {
+  constructor({ label }: QueueItem) {
+    const name = label ? `the photo “${label}”` : 'a photo';
+    super(`The file of ${name} is missing from this device. Delete that photo in Review to send the rest.`);
+  }
+}
+
+function setbackOf(error: unknown, interruption: string | null): outcomes.Setback {
+  if (error instanceof MissingFileError) return { kind: 'unsendable', reason: error.message };
+  if (isFailure(error, 'refused')) return { kind: 'refused', reason: error.message };
+  if (interruption) return { kind: 'interrupted', reason: interruption };
+  if (!(error instanceof ApiError)) return { kind: 'transient', reason: describeError(error) };
+  if (error.failure === 'transient') return { kind: 'transient', reason: error.message };
+  return { kind: 'interrupted', reason: INTERRUPTED };
+}
+
+async function readSubmission(scope: Scope, auditId: string): Promise<AuditSubmission> {
+  const { templateId, templateVersion, subjectId, updatedAt, sequence, copyOf } = await readAudit(scope, auditId);
+  const answers = (await listAnswers(scope, auditId))
+    .filter((answer) => isAnswered(answer.value))
+    .map((answer) => ({ id: answer.id, questionId: answer.questionId, value: answer.value, updatedAt: answer.updatedAt }));
+  const photos = (await listPhotos(scope, auditId)).map(({ id, questionId, remoteKey, caption, takenAt }) => {
+    if (!remoteKey) throw new Error(`Photo ${id} left the queue without a key.`);
+    return { id, questionId, remoteKey, caption, takenAt };
+  });
+  return { templateId, templateVersion, subjectId, updatedAt, sequence, copyOf, answers, photos };
+}
+
+/** Sends what is queued for one audit: photos, then the report, then actions. Each item commits as it arrives. */
+export class AuditSender {
+  constructor(
+    private readonly delivery: Delivery,
+    private readonly auditId: string,
+  ) {}
+
+  /** The audit must be `syncing`, and ends `synced` or `failed`. Resolves to whether it synced. */
+  async sendReport(): Promise<boolean> {
+    let setback = (await this.sendPhotos()) ?? (await this.sendAnswers(true));
+    // The server lacked some photos, which are queued again. Once is enough: a second time is a fault worth showing.
+    if (!setback && (await this.queued('audit')).length > 0) {
+      setback = (await this.sendPhotos()) ?? (await this.sendAnswers(false));
+    }
+    const failure = setback;
+    if (failure) await this.delivery.store.write((scope) => outcomes.failAudit(scope, this.auditId, failure));
+    return !failure;
+  }
+
+  async sendActions(): Promise<void> {
+    const { store, api, signal } = this.delivery;
+    const [items, actions] = await store.read((scope) =>
+      Promise.all([listQueue(scope, this.auditId), listActions(scope, this.auditId)]),
+    );
+    const byId = new Map(actions.map((action) => [action.id, action]));
+    // Those that have failed least go first, so that one the server chokes on can't starve the rest.
+    const due = items.filter((item) => !item.needsRetry).sort((first, second) => first.attempts - second.attempts);
+    await this.sendAll(due, async (item) => {
+      const action = byId.get(item.refId);
+      if (!action) return;
+      const { auditId, questionId, title, description, priority, dueDate, assigneeId, status } = action;
+      const submission = { auditId, questionId, title, description, priority, dueDate, assigneeId, status };
+      const reply = await api.putAction(action.id, submission, signal);
+      await store.write((scope) => outcomes.recordActionSent(scope, item, reply));
+    });
+  }
+
+  private async sendPhotos(): Promise<outcomes.Setback | null> {
+    const { store, api, files, signal } = this.delivery;
+    const photos = new Map((await store.read((scope) => listPhotos(scope, this.auditId))).map((each) => [each.id, each]));
+    return this.sendAll(await this.queued('photo'), async (item) => {
+      const photo = photos.get(item.refId);
+      const file = photo && (await files.uploadable(photo.localUri));
+      if (!file) throw new MissingFileError(item);
+      const { remoteKey } = await api.postPhoto(photo, file, { bytes: photo.bytes * ITEMS_AT_ONCE, signal });
+      await store.write((scope) => outcomes.recordPhotoSent(scope, item, remoteKey));
+    });
+  }
+
+  private async sendAnswers(mayRequeuePhotos: boolean): Promise<outcomes.Setback | null> {
+    const { auditId } = this;
+    const { store, api, signal } = this.delivery;
+    return this.sendAll(await this.queued('audit'), async () => {
+      const [sentBefore, submission] = await store.write(async (scope) => {
+        const { maybeOnServer } = await readAudit(scope, auditId);
+        await outcomes.setMaybeOnServer(scope, auditId, true);
+        return [maybeOnServer, await readSubmission(scope, auditId)] as const;
+      });
+      try {
+        const reply = await api.putAudit(auditId, submission, signal);
+        await store.write((scope) => outcomes.recordAuditSent(scope, auditId, reply));
+      } catch (error) {
+        if (!isFailure(error, 'refused')) throw error;
+        await store.write(async (scope) => {
+          await outcomes.setMaybeOnServer(scope, auditId, sentBefore);
+          await outcomes.requeuePhotos(scope, auditId, error.missingPhotoIds);
+        });
+        if (!mayRequeuePhotos || error.missingPhotoIds.length === 0) throw error;
+      }
+    });
+  }
+
+  private async queued(kind: SyncItemKind): Promise<QueueItem[]> {
+    const items = await this.delivery.store.read((scope) => listQueue(scope, this.auditId));
+    return items.filter((item) => item.kind === kind);
+  }
+
+  /** After a setback it starts no more items, but lets those in flight finish. Resolves to the setback to show. */
+  private async sendAll(items: QueueItem[], sendOne: (item: QueueItem) => Promise<void>) {
+    const waiting = [...items].reverse();
+    const setbacks: outcomes.Setback[] = [];
+    const work = async () => {
+      for (let item = waiting.pop(); item; item = waiting.pop()) {
+        const setback = await this.attempt(item, sendOne);
+        if (!setback || (item.kind === 'action' && setback.kind === 'refused')) continue;
+        setbacks.push(setback);
+        waiting.length = 0;
+      }
+    };
+    // Even when the disk fails one worker, no request may outlive this call: the next pass would send its item again.
+    const results = await Promise.allSettled(Array.from({ length: ITEMS_AT_ONCE }, work));
+    for (const result of results) if (result.status === 'rejected') throw result.reason;
+    return setbacks.find(({ kind }) => kind === 'refused' || kind === 'unsendable') ?? setbacks[0] ?? null;
+  }
+
+  private async attempt(item: QueueItem, sendOne: (item: QueueItem) => Promise<void>): Promise<outcomes.Setback | null> {
+    const { delivery } = this;
+    const interruption = delivery.interruption(item);
+    if (interruption) return { kind: 'interrupted', reason: interruption };
+    try {
+      await delivery.track(item, () => sendOne(item));
+      return null;
+    } catch (error) {
+      delivery.onError(error);
+      const setback = setbackOf(error, delivery.interruption(item));
+      await delivery.store.write((scope) => outcomes.recordSetback(scope, item, setback));
+      return setback;
+    }
+  }
+}
