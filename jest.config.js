@@ -16,4 +16,32 @@ const node = {
   },
 };
 
-module.exports = { projects: [node], testTimeout: 60_000 };
+/** The app's iOS or Android code, compiled as Metro compiles it, on the fake phone in mobile/test/phone. */
+function phone(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const scripts = '\\.[jt]sx?$';
+  const [transformer, { caller }] = preset.transform[scripts];
+  const babel = {
+    configFile: require.resolve('./mobile/babel.config.js'),
+    caller: { ...caller, supportsReactCompiler: true },
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/mobile/test/phone/**/*.test.{ts,tsx}'],
+    transform: { [scripts]: [transformer, babel] },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/mobile/test/phone/setUp.ts'],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|'),
+    ),
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/mobile/test/phone/fakes/styleSheet.ts',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      ...appAlias,
+    },
+  };
+}
+
+// Generous, because the first launch in a screen test also compiles the app and React Native.
+module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 240_000 };
