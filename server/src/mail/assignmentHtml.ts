@@ -12,7 +12,7 @@ const MUTED = '#475569';
 const RULE = '#e2e8f0';
 const CARD_WIDTH = 600;
 const GUTTER = 24;
-const PHOTO_BOX = { width: CARD_WIDTH - 2 * GUTTER, height: 420 };
+const PHOTO_BOX = { width: CARD_WIDTH - 2 * GUTTER, height: 520 };
 const FONT = `font-family:-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif`;
 const LAYOUT = markup`role="presentation" cellpadding="0" cellspacing="0" border="0"`;
 

@@ -1,6 +1,13 @@
 /** Embeddings, overrides and isolates: one left open would turn round whatever follows it on the line. */
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}\p{sc=Adlam}]/u;
+
+/** Inside an English line, a right-to-left phrase with a Latin word in it would be shown with its halves swapped. */
+export function keepingDirection(phrase: string): string {
+  return STARTS_RIGHT_TO_LEFT.test(phrase) ? `\u202b${phrase}\u202c` : phrase;
+}
+
 /** For a header, where a line break would start another header. */
 export function oneLine(text: string): string {
   return text

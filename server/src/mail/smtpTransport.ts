@@ -1,6 +1,7 @@
 import { cutToLength } from '@site-audit/core';
 import { createTransport, type NodemailerError, type SMTPTransportOptions } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 
 import { OperatorError } from '../errors';
 import { oneLine } from './plainText';
@@ -8,6 +9,7 @@ import { isLoopback, smtpOptions } from './smtpOptions';
 import { MailError, NO_ANSWER_IN_TIME, type Mailbox, type MailTransport } from './transport';
 
 const QUOTED_REPLY_LENGTH = 200;
+const ENCODED_WORD_LENGTH = 52;
 
 /** Good enough for a local test inbox. Any other mail server needs a real address, or its mail is taken for spam. */
 function defaultSender({ host = '' }: SMTPTransportOptions): string {
@@ -24,6 +26,9 @@ function readSender(mailFrom: string): Mailbox {
   }
   return sender;
 }
+
+/** nodemailer leaves ASCII as it is, and a mail app would decode any of it that looks like an encoded word. */
+const literal = (subject: string) => (subject.includes('=?') ? encodeWord(subject, 'B', ENCODED_WORD_LENGTH) : subject);
 
 /** Only a refusal of the recipient or of the message is final. The operator can mend the rest, so it is retried. */
 function explain(cause: NodemailerError): MailError {
@@ -53,10 +58,11 @@ export function createSmtpTransport(smtpUrl: string, mailFrom?: string): MailTra
   const domain = sender.address.slice(sender.address.lastIndexOf('@') + 1);
   const smtp = createTransport(options);
   return {
-    async send({ id, senderName, ...message }, signal) {
+    async send({ id, senderName, subject, ...message }, signal) {
       await smtp
         .sendMail({
           ...message,
+          subject: literal(subject),
           from: { name: sender.name || senderName, address: sender.address },
           messageId: `<${id}@${domain}>`,
           // Keeps out-of-office replies away from the auditor.

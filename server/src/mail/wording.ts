@@ -2,18 +2,18 @@ import { countOf, describeAnswer, formatDay, PRIORITY_LABELS, SUBJECT_TYPE_LABEL
 
 import type { Assignment } from './assignment';
 import type { AssignmentImages } from './images';
-import { linesOf, oneLine } from './plainText';
+import { keepingDirection, linesOf, oneLine } from './plainText';
 
 export const NO_ANSWER = 'Not answered';
-export const CALENDAR_HINT = 'The attached calendar file adds the due date to your diary.';
+export const CALENDAR_HINT = 'The due date is attached for your calendar.';
 
 export function subjectLine({ action }: Assignment): string {
-  return `Action: ${oneLine(action.title)} (due ${formatDay(action.dueDate)})`;
+  return `Action: ${keepingDirection(oneLine(action.title))} (due ${formatDay(action.dueDate)})`;
 }
 
 /** The title back from `subjectLine`. */
 export function titleInSubjectLine(subject: string): string | null {
-  return /^Action: (.*) \(due [^()]+\)$/.exec(subject)?.[1] ?? null;
+  return /^Action: (.*) \(due [^()]+\)$/.exec(oneLine(subject))?.[1] ?? null;
 }
 
 export function answerText({ question, value }: NonNullable<Assignment['finding']>): string {

@@ -28,9 +28,9 @@ export async function until(holds: () => unknown) {
 }
 
 /** A server with a submitted audit and a real SMTP server. Retries run only on `retryAfter`. */
-export async function startWithMail({ timings = {}, query = '', ...mailOptions } = {}) {
+export async function startWithMail({ timings = {}, ...mailOptions } = {}) {
   const smtp = await startSmtp();
-  const transport = createSmtpTransport(smtp.url + query, 'audits@example.com');
+  const transport = createSmtpTransport(smtp.url, 'audits@example.com');
   const mail = { transport, timings: { sweepMs: 0, shutdownMs: 0, ...timings }, ...mailOptions };
   const server = await startServer({ mail });
   const auditor = await server.signIn();

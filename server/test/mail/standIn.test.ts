@@ -27,7 +27,7 @@ test('the stand-in lists each e-mail, and refuses them under the smtp fault', as
   expect((await auditor.get('/stand-in/emails')).body).toEqual([
     {
       to: 'lead@example.com',
-      subject: `Action: ${title} (due 15 January 2027)`,
+      subject: `Action: \u202b${title}\u202c (due 15 January 2027)`,
       text: expect.stringContaining('15 January 2027'),
       title,
       dueDate: '2027-01-15',
