@@ -1,7 +1,63 @@
 import './global.css';
 
-import { Text } from 'react-native';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { SessionProvider } from '@/components/context/SessionProvider';
+import { UiProvider } from '@/components/context/UiProvider';
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { FailureScreen } from '@/components/shell/FailureScreen';
+import { useAppFonts } from '@/config/fonts';
+import { useLaunch } from '@/hooks/useLaunch';
+import { AccountsContext } from '@/hooks/useSession';
+import type { Accounts } from '@/services/account/accounts';
+
+import { SignInScreen } from './auth/SignInScreen';
+import { RootNavigator } from './RootNavigator';
+
+void preventAutoHideAsync();
 
 export function App() {
-  return <Text className="p-4 text-lg">Site Audit</Text>;
+  const fontsReady = useAppFonts();
+  const { accounts, failure, retry } = useLaunch();
+  const ready = fontsReady && (accounts !== undefined || failure !== undefined);
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+  if (!ready) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <ErrorBoundary>
+        {accounts && <CurrentUser accounts={accounts} />}
+        {failure !== undefined && (
+          <FailureScreen
+            title="Site Audit can’t start"
+            message={failure}
+            action={{ label: 'Try again', onPress: retry }}
+          />
+        )}
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  );
+}
+
+function CurrentUser({ accounts }: { accounts: Accounts }) {
+  const session = useStore(accounts.state, (state) => state.session);
+  return (
+    <AccountsContext value={accounts}>
+      {session ? (
+        <SessionProvider key={session.workspace.store.account} session={session}>
+          <RootNavigator />
+        </SessionProvider>
+      ) : (
+        <UiProvider>
+          <SignInScreen />
+        </UiProvider>
+      )}
+    </AccountsContext>
+  );
 }

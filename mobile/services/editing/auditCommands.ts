@@ -27,7 +27,8 @@ export async function markReady({ store, autosave, photos }: Workspace, auditId:
   await store.write(async (scope) => {
     const sheet = await readAnswerSheet(scope, await readAudit(scope, auditId));
     const { length } = sheet.problems();
-    if (length > 0) throw new AppError(`Go back to the questions: ${countOf(length, 'answer')} still to give or correct.`);
+    if (length > 0)
+      throw new AppError(`Go back to the questions: ${countOf(length, 'answer')} still to give or correct.`);
     await lockAudit(scope, auditId, sheet.tally());
   });
 }
@@ -37,7 +38,10 @@ export async function reopen({ store }: Workspace, auditId: string): Promise<voi
   if (!reopened) throw new AppError('This report has started to sync, so it can’t be reopened.');
 }
 
-async function deleteWithPhotos({ store, device, openAudits }: Workspace, choose: (scope: Scope) => Promise<LocalAudit[]>) {
+async function deleteWithPhotos(
+  { store, device, openAudits }: Workspace,
+  choose: (scope: Scope) => Promise<LocalAudit[]>,
+) {
   const photos: LocalPhoto[] = [];
   const auditIds = await store.write(async (scope) => {
     const chosen = (await choose(scope)).map((audit) => audit.id);

@@ -69,7 +69,9 @@ export class PhotoIntake {
     return this.store.read(async (scope) => {
       const stored = await listPhotos(scope, auditId);
       const { incoming } = this.state.getState();
-      const taken = [...stored, ...incoming].filter((each) => each.auditId === auditId && each.questionId === questionId);
+      const taken = [...stored, ...incoming].filter(
+        (each) => each.auditId === auditId && each.questionId === questionId,
+      );
       const room = Math.max(0, LIMITS.photosPerQuestion - new Set(taken.map((photo) => photo.id)).size);
       const takenAt = scope.now.toISOString();
       const admitted = sourceUris

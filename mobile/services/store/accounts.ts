@@ -20,7 +20,9 @@ export async function findOrAddAccount(queries: Queries, server: string, user: U
 }
 
 export async function readAccountTimes({ first, account }: Scope): Promise<AccountTimes> {
-  const times = await first<AccountTimes>(sql`SELECT lastSyncAt, lastRefreshAt FROM accounts WHERE account = ${account}`);
+  const times = await first<AccountTimes>(
+    sql`SELECT lastSyncAt, lastRefreshAt FROM accounts WHERE account = ${account}`,
+  );
   return times ?? { lastSyncAt: null, lastRefreshAt: null };
 }
 

@@ -16,7 +16,9 @@ export async function listAnswers({ all, account }: Scope, auditId: string): Pro
 export async function saveAnswer(scope: Scope, auditId: string, questionId: string, entry: Entry): Promise<void> {
   const { run, account, now } = scope;
   if (isEmptyEntry(entry)) {
-    await run(sql`DELETE FROM answers WHERE account = ${account} AND auditId = ${auditId} AND questionId = ${questionId}`);
+    await run(
+      sql`DELETE FROM answers WHERE account = ${account} AND auditId = ${auditId} AND questionId = ${questionId}`,
+    );
     return;
   }
   // As JSON, because drivers cut a bound string at a NUL and mangle half a surrogate pair.

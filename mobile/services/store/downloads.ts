@@ -21,7 +21,9 @@ export async function readDownload<Name extends DownloadName>(
   { first, account }: Scope,
   name: Name,
 ): Promise<Downloads[Name] | null> {
-  const row = await first<{ body: string }>(sql`SELECT body FROM downloads WHERE account = ${account} AND name = ${name}`);
+  const row = await first<{ body: string }>(
+    sql`SELECT body FROM downloads WHERE account = ${account} AND name = ${name}`,
+  );
   return row && (JSON.parse(row.body) as Downloads[Name]);
 }
 

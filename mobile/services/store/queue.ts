@@ -31,7 +31,9 @@ export async function dequeue({ run, account }: Scope, auditId: string, refId: s
 }
 
 export async function resetItems(scope: Scope, auditId: string): Promise<void> {
-  await scope.run(sql`UPDATE syncItems SET ${freshState(scope)} WHERE account = ${scope.account} AND auditId = ${auditId}`);
+  await scope.run(
+    sql`UPDATE syncItems SET ${freshState(scope)} WHERE account = ${scope.account} AND auditId = ${auditId}`,
+  );
 }
 
 export async function setItemState({ run, account }: Scope, itemId: string, state: ItemState): Promise<void> {

@@ -50,7 +50,12 @@ async function readSubmission(scope: Scope, auditId: string): Promise<AuditSubmi
   const { templateId, templateVersion, subjectId, updatedAt, sequence, copyOf } = await readAudit(scope, auditId);
   const answers = (await listAnswers(scope, auditId))
     .filter((answer) => isAnswered(answer.value))
-    .map((answer) => ({ id: answer.id, questionId: answer.questionId, value: answer.value, updatedAt: answer.updatedAt }));
+    .map((answer) => ({
+      id: answer.id,
+      questionId: answer.questionId,
+      value: answer.value,
+      updatedAt: answer.updatedAt,
+    }));
   const photos = (await listPhotos(scope, auditId)).map(({ id, questionId, remoteKey, caption, takenAt }) => {
     if (!remoteKey) throw new Error(`Photo ${id} left the queue without a key.`);
     return { id, questionId, remoteKey, caption, takenAt };
@@ -97,7 +102,9 @@ export class AuditSender {
 
   private async sendPhotos(): Promise<outcomes.Setback | null> {
     const { store, api, files, signal } = this.delivery;
-    const photos = new Map((await store.read((scope) => listPhotos(scope, this.auditId))).map((each) => [each.id, each]));
+    const photos = new Map(
+      (await store.read((scope) => listPhotos(scope, this.auditId))).map((each) => [each.id, each]),
+    );
     return this.sendAll(await this.queued('photo'), async (item) => {
       const photo = photos.get(item.refId);
       const file = photo && (await files.uploadable(photo.localUri));
@@ -153,7 +160,10 @@ export class AuditSender {
     return setbacks.find(({ kind }) => kind === 'refused' || kind === 'unsendable') ?? setbacks[0] ?? null;
   }
 
-  private async attempt(item: QueueItem, sendOne: (item: QueueItem) => Promise<void>): Promise<outcomes.Setback | null> {
+  private async attempt(
+    item: QueueItem,
+    sendOne: (item: QueueItem) => Promise<void>,
+  ): Promise<outcomes.Setback | null> {
     const { delivery } = this;
     const interruption = delivery.interruption(item);
     if (interruption) return { kind: 'interrupted', reason: interruption };

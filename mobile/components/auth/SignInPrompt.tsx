@@ -1,0 +1,3 @@
+export function SignInPrompt() {
+  return null;
+}

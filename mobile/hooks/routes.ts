@@ -1,0 +1,21 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Audits: undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewReport: undefined;
+  /** Without `questionId` it opens where the auditor left off. */
+  Questionnaire: { auditId: string; questionId?: string };
+  /** `actionId` names an action or a draft to go on with. Without it the action is new, and linked to `questionId`. */
+  ActionForm: { auditId: string; questionId?: string; actionId?: string };
+  Review: { auditId: string };
+  PdfPreview: { auditId: string };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

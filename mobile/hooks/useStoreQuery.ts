@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Scope, Topic } from '@/services/store/store';
+
+import { useWorkspace } from './useSession';
+
+const ANY_RECORD: Topic[] = ['work', 'catalogue'];
+export const EVERYTHING: Topic[] = ['answers', ...ANY_RECORD];
+export const CATALOGUE: Topic[] = ['catalogue'];
+
+/**
+ * Reads from the device's database, and again after each commit on one of `topics`. A screen that is covered catches
+ * up when it returns, so a keystroke never pays for the list behind it.
+ */
+export function useStoreQuery<Result>(
+  key: QueryKey,
+  read: (scope: Scope) => Promise<Result>,
+  topics = ANY_RECORD,
+): UseQueryResult<Result> {
+  const { store } = useWorkspace();
+  return useQuery({
+    queryKey: key,
+    queryFn: () => store.read(read),
+    enabled: useIsFocused(),
+    meta: { topics },
+    networkMode: 'always',
+    staleTime: Infinity,
+    // SQLite is the cache. A copy kept here would open a screen on what was true last time.
+    gcTime: 0,
+  });
+}
