@@ -81,3 +81,14 @@ export const jpeg = (size = 64) =>
   })
     .jpeg()
     .toBuffer();
+
+export const action = (overrides: object = {}) => ({
+  auditId: ASSIGNED_ID,
+  title: 'Clear the exit',
+  description: '',
+  priority: 'high',
+  dueDate: '2027-01-15',
+  assigneeId: 'lead',
+  status: 'open',
+  ...overrides,
+});

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import multipart from '@fastify/multipart';
 import { LIMITS, photoFieldsSchema, photoReplySchema } from '@site-audit/core';
 import type { FastifyRequest } from 'fastify';
@@ -23,7 +25,8 @@ async function readForm(request: FastifyRequest) {
         fields.set(part.fieldname, typeof part.value === 'string' ? part.value.replaceAll('\r\n', '\n') : part.value);
         continue;
       }
-      const content = await part.toBuffer();
+      // Past the limit the parser discards bytes until the part ends, which the refusal needn't wait for.
+      const content = await Promise.race([part.toBuffer(), once(part.file, 'limit').then(() => undefined)]);
       if (part.file.truncated) throw refusals.photoTooLarge();
       if (part.fieldname === 'file') bytes = content;
     }

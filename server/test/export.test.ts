@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { exported } from './exported';
+import { action, ASSIGNED_ID, submission } from './fixtures';
+import { startServer } from './harness';
+
+async function setUp() {
+  const server = await startServer();
+  return { ...server, auditor: await server.signIn() };
+}
+
+test('an organisation with nothing submitted gives an empty list and headers that Excel reads as UTF-8', async () => {
+  const { audits, text } = await exported((await setUp()).services);
+  expect(audits).toEqual([]);
+  expect(await text('answers.csv')).toMatch(/^\ufeffauditId,.*,maxScore\r\n$/);
+  expect(await text('actions.csv')).toMatch(/^\ufeffid,auditId,.*\r\n$/);
+});
+
+test.each([
+  ['=1+1', `'=1+1`],
+  ['+44 20 7946', `'+44 20 7946`],
+  ['-2+3', `'-2+3`],
+  ['@SUM(A1)', `'@SUM(A1)`],
+  [' =1', `' =1`],
+  ['x;=1', '"x;=1"'],
+  ['-18', '-18'],
+  ['Said "مغلق",\nthen left', '"Said ""مغلق"",\nthen left"'],
+])('the text %j is the cell %j', async (typed, cell) => {
+  const { auditor, services } = await setUp();
+  await auditor.put(`/audits/${ASSIGNED_ID}`, submission({ clear: 'yes', notes: typed }));
+  await auditor.put(`/actions/${randomUUID()}`, action({ description: typed }));
+  const { text } = await exported(services);
+  expect(await text('answers.csv')).toContain(`,Exits,notes,Notes,${cell},`);
+  expect(await text('actions.csv')).toContain(`,Clear the exit,${cell},high,2027-01-15,lead,lead@example.com,`);
+});
+
+test('an audit comes with its scored answers, its actions and the photos of every revision', async () => {
+  const { auditor, services } = await setUp();
+  const uploads = [await auditor.upload(ASSIGNED_ID), await auditor.upload(ASSIGNED_ID)];
+  for (const { photo } of uploads)
+    await auditor.put(`/audits/${ASSIGNED_ID}`, submission(undefined, { photos: [photo] }));
+  await auditor.put(`/actions/${randomUUID()}`, action());
+
+  const { audits, text, photo } = await exported(services);
+  expect(audits).toMatchObject([
+    {
+      id: ASSIGNED_ID,
+      score: 5,
+      maxScore: 10,
+      photos: [uploads[1].photo],
+      actions: [action()],
+      revisions: 2,
+      otherRevisions: [{ authorId: 'auditor', answers: [{ value: 'yes' }], photos: [uploads[0].photo] }],
+    },
+  ]);
+  expect((await text('answers.csv')).split('\r\n').slice(1)).toEqual([expect.stringMatching(/,yes,Yes,5,5$/), '']);
+  for (const upload of uploads) expect((await photo(upload.photo.id)).equals(upload.bytes)).toBe(true);
+});
+
+test('more audits than one page holds are each written once', async () => {
+  const { auditor, services } = await setUp();
+  const ids = Array.from({ length: 230 }, () => randomUUID());
+  for (const id of ids) await auditor.put(`/audits/${id}`, submission());
+  expect((await exported(services)).audits.map((audit) => audit.id).sort()).toEqual(ids.sort());
+});
