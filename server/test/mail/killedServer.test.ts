@@ -10,7 +10,10 @@ const CLI = path.join(__dirname, '../../src/cli.ts');
 test('a server process killed between storing and sending loses nothing, and one e-mail follows', async () => {
   const { smtp, storage, services, route, advance, startAnother } = await startWithMail();
   const env = { PORT: '0', DATA_DIR: storage.dataDir, DATABASE_URL: storage.databaseUrl, SMTP_URL: smtp.url };
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   afterTest(() => child.kill('SIGKILL'));
   let log = '';
   child.stdout.on('data', (chunk) => (log += chunk));
