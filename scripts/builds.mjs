@@ -46,6 +46,7 @@ export function buildServer() {
     await build({
       entryPoints: [path.join(ROOT, 'server/src/cli.ts')],
       outfile: path.join(output, 'cli.js'),
+      banner: { js: '#!/usr/bin/env node' },
       bundle: true,
       platform: 'node',
       format: 'cjs',
