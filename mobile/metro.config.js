@@ -4,6 +4,10 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === './wa-sqlite/AccessHandlePoolVFS'
+    ? { type: 'sourceFile', filePath: require.resolve('./services/device/sqliteStorage.web.js') }
+    : context.resolveRequest(context, name, platform);
 
 // NativeWind's own rem is 14 on phones, which would make them differ from the web build.
 module.exports = withNativeWind(config, {
