@@ -23,6 +23,6 @@ export async function sharePdf({ html, fileName }: PdfRequest): Promise<void> {
   const pageTitle = document.title;
   // Chromium reads the page's title, and Firefox the frame's.
   document.title = report.document.title = toBaseName(fileName);
-  report.addEventListener('afterprint', () => (document.title = pageTitle), { once: true });
   report.print();
+  document.title = pageTitle;
 }
