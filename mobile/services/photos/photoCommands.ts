@@ -1,6 +1,8 @@
 import type { Workspace } from '../account/workspace';
-import { deletePhotoRow, saveCaption, type LocalPhoto } from '../store/photos';
+import { readPendingPick, savePendingPick } from '../store/pendingPick';
+import { deletePhotoRow, saveCaption, type LocalPhoto, type PhotoTarget } from '../store/photos';
 import { removePhotoFiles } from './photoFiles';
+import type { IntakeResult } from './photoIntake';
 
 const captionKey = (photo: LocalPhoto) => `caption:${photo.id}`;
 
@@ -16,4 +18,23 @@ export async function deletePhoto({ store, autosave, device }: Workspace, photo:
   await store.write((scope) => deletePhotoRow(scope, photo));
   autosave.discard(photo.auditId, captionKey(photo));
   await removePhotoFiles(device.files, [photo]);
+}
+
+type Picker = () => Promise<string[]>;
+
+/** On a full disk the picker must still open: the note only matters if the system also ends the app. */
+function notePick({ store }: Workspace, target: PhotoTarget | null): Promise<void> {
+  return store.write((scope) => savePendingPick(scope, target), []).catch(() => undefined);
+}
+
+export async function addFromLibrary(workspace: Workspace, target: PhotoTarget, pick: Picker): Promise<IntakeResult> {
+  await notePick(workspace, target);
+  const sourceUris = await pick().finally(() => notePick(workspace, null));
+  return workspace.photos.add(target, sourceUris);
+}
+
+/** Adds the selection that was being made when the system ended the app. */
+export async function resumePick(workspace: Workspace, takeInterrupted: Picker): Promise<IntakeResult> {
+  const target = await workspace.store.read(readPendingPick);
+  return target ? addFromLibrary(workspace, target, takeInterrupted) : { added: 0, leftOut: 0, notImages: 0 };
 }

@@ -3,19 +3,15 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '../ports';
-import { addPhoto, listPhotos } from '../store/photos';
+import { addPhoto, listPhotos, type PhotoTarget } from '../store/photos';
 import type { Store } from '../store/store';
 import { photoPaths, sweepOrphans } from './photoFiles';
-
-export interface PhotoTarget {
-  auditId: string;
-  questionId: string;
-}
 
 export interface IncomingPhoto extends PhotoTarget {
   id: string;
   sourceUri: string;
   takenAt: string;
+  failed: boolean;
 }
 
 export interface IntakeResult {
@@ -76,7 +72,7 @@ export class PhotoIntake {
       const takenAt = scope.now.toISOString();
       const admitted = sourceUris
         .slice(0, room)
-        .map((sourceUri) => ({ id: scope.newId(), auditId, questionId, sourceUri, takenAt }));
+        .map((sourceUri) => ({ id: scope.newId(), auditId, questionId, sourceUri, takenAt, failed: false }));
       this.state.setState({ incoming: [...incoming, ...admitted] });
       return admitted;
     });

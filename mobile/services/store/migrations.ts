@@ -92,6 +92,14 @@ const MIGRATIONS = [
     ${BELONGS_TO_AUDIT}
   );
   CREATE INDEX photosByAudit ON photos (account, auditId);
+  CREATE TABLE incomingPhotos (
+    id TEXT PRIMARY KEY,
+    account INTEGER NOT NULL,
+    auditId TEXT NOT NULL,
+    questionId TEXT NOT NULL,
+    takenAt TEXT NOT NULL,
+    ${BELONGS_TO_AUDIT}
+  );
   CREATE TABLE actions (
     id TEXT PRIMARY KEY,
     account INTEGER NOT NULL,

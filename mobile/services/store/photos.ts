@@ -10,6 +10,11 @@ export interface LocalPhoto extends Required<Photo> {
   bytes: number;
 }
 
+export interface PhotoTarget {
+  auditId: string;
+  questionId: string;
+}
+
 export type NewPhoto = Omit<LocalPhoto, 'remoteKey' | 'uploadState'>;
 export type PhotoFiles = Pick<LocalPhoto, 'localUri' | 'thumbnailUri'>;
 
