@@ -1,6 +1,14 @@
 import type { Workspace } from '../account/workspace';
 import { deleteDraft, putDraft, type ActionDraft } from '../store/actionDrafts';
-import { deleteActionRow, putAction, type ActionKey, type FilledAction } from '../store/actions';
+import {
+  deleteActionRow,
+  dismissEmailFailure,
+  findAction,
+  putAction,
+  type ActionKey,
+  type FilledAction,
+  type LocalAction,
+} from '../store/actions';
 
 const draftKey = ({ id }: ActionKey) => `draft:${id}`;
 
@@ -27,4 +35,14 @@ export async function saveAction({ store, autosave, sync }: Workspace, action: F
 export async function deleteAction({ store, autosave }: Workspace, action: ActionKey): Promise<void> {
   autosave.discard(action.auditId, draftKey(action));
   await store.write((scope) => deleteActionRow(scope, action));
+}
+
+/** Resolves to the action as it stands afterwards. Without a connection it is still queued then. */
+export async function resendEmail({ store, sync }: Workspace, action: ActionKey): Promise<LocalAction | null> {
+  await sync.resendEmail(action);
+  return store.read((scope) => findAction(scope, action.id));
+}
+
+export function dismissEmailWarning({ store }: Workspace, { id }: ActionKey): Promise<void> {
+  return store.write((scope) => dismissEmailFailure(scope, id));
 }

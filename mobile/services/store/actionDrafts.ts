@@ -11,11 +11,21 @@ export interface ActionDraft {
   fields: ActionFields;
 }
 
-export async function listDrafts({ all, account }: Scope, auditId: string): Promise<ActionDraft[]> {
-  const rows = await all<{ id: string; fields: string }>(
-    sql`SELECT id, fields FROM actionDrafts WHERE account = ${account} AND auditId = ${auditId} ORDER BY rowid`,
-  );
-  return rows.map(({ id, fields }) => ({ id, auditId, fields: JSON.parse(fields) as ActionFields }));
+export interface StoredDraft extends ActionDraft {
+  /** It holds changes to a saved action, rather than a new one. */
+  isEdit?: boolean;
+}
+
+export async function listDrafts({ all, account }: Scope, auditId: string): Promise<StoredDraft[]> {
+  const rows = await all<{ id: string; fields: string; isEdit: number }>(sql`
+    SELECT id, fields, EXISTS (SELECT 1 FROM actions WHERE actions.id = actionDrafts.id) AS isEdit
+    FROM actionDrafts WHERE account = ${account} AND auditId = ${auditId} ORDER BY rowid`);
+  return rows.map(({ id, fields, isEdit }) => ({
+    id,
+    auditId,
+    fields: JSON.parse(fields) as ActionFields,
+    isEdit: Boolean(isEdit),
+  }));
 }
 
 export async function putDraft(scope: Scope, { id, auditId, fields }: ActionDraft): Promise<void> {

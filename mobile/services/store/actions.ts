@@ -16,6 +16,8 @@ export interface LocalAction extends Required<Action> {
   /** The server refused the action itself, so it can be corrected or discarded although its audit has synced. */
   refused: boolean;
   queued: boolean;
+  /** It has changes that were typed but not saved. */
+  hasDraft: boolean;
   /** Why it last failed to reach the server. */
   syncError: string | null;
 }
@@ -25,7 +27,8 @@ export type FilledAction = ActionKey & ActionFields & Pick<LocalAction, 'assigne
 
 async function selectActions({ all, account }: Scope, filter: Sql): Promise<LocalAction[]> {
   const rows = await all<Row<LocalAction>>(sql`
-    SELECT actions.*, syncItems.id IS NOT NULL AS queued, lastError AS syncError
+    SELECT actions.*, syncItems.id IS NOT NULL AS queued, lastError AS syncError,
+      EXISTS (SELECT 1 FROM actionDrafts WHERE actionDrafts.id = actions.id) AS hasDraft
     FROM actions LEFT JOIN syncItems
       ON syncItems.account = actions.account AND syncItems.auditId = actions.auditId AND refId = actions.id
     WHERE actions.account = ${account} AND ${filter} ORDER BY actions.rowid`);
@@ -35,6 +38,7 @@ async function selectActions({ all, account }: Scope, filter: Sql): Promise<Loca
     dismissed: Boolean(row.dismissed),
     refused: Boolean(row.refused),
     queued: Boolean(row.queued),
+    hasDraft: Boolean(row.hasDraft),
   }));
 }
 
