@@ -78,10 +78,10 @@ program
   .action((file: string, { org }: { org?: string }) =>
     withData(
       async (services) => {
-        const { organisation, users, subjects, templates, audits } = await importFromFile(services, file, org);
+        const { organisation, users, subjects, templates, audits, isNew } = await importFromFile(services, file, org);
         const lists = Object.entries({ user: users, subject: subjects, template: templates, audit: audits });
         const counts = lists.map(([name, list]) => countOf(list?.length ?? 0, name));
-        return `Imported into ${organisation.code}: ${counts.join(', ')}.`;
+        return `${isNew ? 'Created' : 'Updated'} ${organisation.code} with ${counts.join(', ')}.`;
       },
       { mayCreate: org === undefined },
     ),

@@ -23,7 +23,7 @@ describe('serve', () => {
   test('follows import, retire and set-password while it runs', async () => {
     const { env, server, auditor } = await serving();
     const imported = await runCommand(['import', await fileWith(fireTemplate(2)), '--org', 'acme'], env);
-    expect(imported).toEqual(saying(0, /1 template/));
+    expect(imported).toEqual(saying(0, /^Updated acme with .*1 template/));
     const retired = await runCommand(['retire', 'ACME', 'fire', '1', '--reason', 'Replaced'], env);
     expect(retired).toEqual(saying(0, /Moved 1 open assignment/));
     expect((await auditor.get('/audits')).body).toMatchObject([{ templateVersion: 2 }]);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { exported } from './exported';
-import { action, ASSIGNED_ID, submission } from './fixtures';
+import { ASSIGNED_ID, submission } from './fixtures';
 import { startServer } from './harness';
+import { action } from './mail/mailHarness';
 
 async function setUp() {
   const server = await startServer();
@@ -31,7 +32,9 @@ test.each([
   await auditor.put(`/actions/${randomUUID()}`, action({ description: typed }));
   const { text } = await exported(services);
   expect(await text('answers.csv')).toContain(`,Exits,notes,Notes,${cell},`);
-  expect(await text('actions.csv')).toContain(`,Clear the exit,${cell},high,2027-01-15,lead,lead@example.com,`);
+  expect(await text('actions.csv')).toContain(
+    `,Move pallets from exit B,${cell},high,2027-01-15,lead,lead@example.com,`,
+  );
 });
 
 test('an audit comes with its scored answers, its actions and the photos of every revision', async () => {

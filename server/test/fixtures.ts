@@ -81,14 +81,3 @@ export const jpeg = (size = 64) =>
   })
     .jpeg()
     .toBuffer();
-
-export const action = (overrides: object = {}) => ({
-  auditId: ASSIGNED_ID,
-  title: 'Clear the exit',
-  description: '',
-  priority: 'high',
-  dueDate: '2027-01-15',
-  assigneeId: 'lead',
-  status: 'open',
-  ...overrides,
-});

@@ -1,7 +1,7 @@
 import { currentRevision } from '../audits/currentRevision';
 import type { AuditRow, Database, PhotoRow } from '../db/tables';
 import { listSubmittedAudits } from '../store/audits';
-import { listActionsOfAudit } from '../store/exportedActions';
+import { listActionsOfAudit } from '../store/actions';
 import { photosOfAudit } from '../store/photos';
 import { listRevisions, type Revision } from '../store/revisions';
 

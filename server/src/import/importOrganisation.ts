@@ -23,6 +23,8 @@ export interface ImportOptions {
   folder?: string;
 }
 
+type Imported = ImportFile & { isNew: boolean };
+
 /** Returns the ids of all the organisation's subjects. */
 async function importSubjects(db: Database, orgId: string, subjects: FileSubject[], problems: Problems) {
   const stored = new Map((await listSubjects(db, orgId)).map((subject) => [subject.id, subject]));
@@ -45,7 +47,7 @@ export async function importOrganisation(
   services: Services,
   content: unknown,
   { orgCode, folder = '.' }: ImportOptions = {},
-): Promise<ImportFile> {
+): Promise<Imported> {
   const file = checkImportFile(content, orgCode);
   const { organisation } = file;
   const orgId = foldIdentifier(organisation.code);
@@ -62,19 +64,19 @@ export async function importOrganisation(
   problems.throwIfAny();
   const users = await prepareUsers(services, orgId, file.users ?? []);
 
-  await services.db.transaction().execute(async (db) => {
+  return services.db.transaction().execute(async (db) => {
     const now = services.now();
-    await importOrganisationRow(db, orgId, organisation, logo);
+    const isNew = await importOrganisationRow(db, orgId, organisation, logo);
     const userIds = await importUsers(db, orgId, users, problems);
     const subjectIds = await importSubjects(db, orgId, subjects, problems);
     await importTemplates(db, orgId, templates, now, problems);
     await importAssignments(db, { orgId, userIds, subjectIds }, audits, now, problems);
     problems.throwIfAny();
     await moveOffRetiredVersions(db, orgId, now);
+    return { ...file, isNew };
   });
-  return file;
 }
 
-export async function importFromFile(services: Services, file: string, orgCode?: string): Promise<ImportFile> {
+export async function importFromFile(services: Services, file: string, orgCode?: string): Promise<Imported> {
   return importOrganisation(services, await readJsonFile(file), { orgCode, folder: path.dirname(file) });
 }

@@ -27,13 +27,15 @@ export async function readLogoFile(name: string, folder: string, problems: Probl
   }
 }
 
+/** Returns whether the organisation is new. */
 export async function importOrganisationRow(
   db: Database,
   id: string,
   { code, name, pdfStyle }: ImportFile['organisation'],
   logo: Buffer | undefined,
-): Promise<void> {
-  if (!(await beginListChange(db, id))) {
+): Promise<boolean> {
+  const isNew = !(await beginListChange(db, id));
+  if (isNew) {
     if (!name) {
       throw new OperatorError(`There is no organisation ${code}. To create it, import a file with organisation.name.`);
     }
@@ -48,4 +50,5 @@ export async function importOrganisationRow(
     logo,
     logoHash: logo && sha256(logo),
   });
+  return isNew;
 }

@@ -5,7 +5,7 @@ import { printParseErrorCode, visit } from 'jsonc-parser';
 import { messageOf, OperatorError } from '../errors';
 
 const SYNTAX_HINTS: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
-  InvalidSymbol: 'unexpected text (names and texts need straight double quotes)',
+  InvalidSymbol: 'this is neither a number nor a text in straight double quotes',
   PropertyNameExpected: 'a field name is missing (or a comma is left over)',
   ValueExpected: 'a value is missing (or a comma is left over)',
   InvalidCommentToken: 'JSON allows no comments',

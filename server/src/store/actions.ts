@@ -25,3 +25,14 @@ export async function addAction(db: Database, action: ActionRow): Promise<boolea
 export function actionUpdate(db: Database, { orgId, id }: ActionKey, changes: Partial<ActionRow>) {
   return db.updateTable('actions').set(changes).where('orgId', '=', orgId).where('id', '=', id);
 }
+
+export function listActionsOfAudit(db: Database, orgId: string, auditId: string): Promise<ActionRow[]> {
+  return db
+    .selectFrom('actions')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('auditId', '=', auditId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
