@@ -159,7 +159,7 @@ test('10,000 subjects and 1,000 assignments are imported', async () => {
   expect([(await list('/subjects')).length, (await list('/audits')).length]).toEqual([10_001, 1001]);
 });
 
-const { SAMPLES_DIR } = process.env;
+const SAMPLES_DIR = process.env.SAMPLES_DIR;
 
 (SAMPLES_DIR ? test : test.skip).each([
   ['property-inspection', 295],

@@ -28,10 +28,23 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** When two processes switch a new file at once, SQLite fails one of them rather than let it wait. */
+function switchToWal(connection: Sqlite.Database): void {
+  for (const deadline = Date.now() + LOCK_WAIT_MS; ;) {
+    try {
+      connection.pragma('journal_mode = WAL');
+      return;
+    } catch (error) {
+      const isBusy = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+      if (!isBusy || Date.now() > deadline) throw error;
+    }
+  }
+}
+
 /** `source` is a file, `:memory:`, or the bytes that `serialize()` gave. */
 export function connectSqlite(source: string | Buffer): Sqlite.Database {
   const connection = new Sqlite(source, { timeout: LOCK_WAIT_MS });
-  if (!connection.memory) connection.pragma('journal_mode = WAL');
+  if (!connection.memory) switchToWal(connection);
   connection.pragma('synchronous = FULL');
   return connection;
 }

@@ -1,4 +1,4 @@
-import type { ActionStatus, NotifyState, Priority, SubjectType, UserRole } from '@site-audit/core';
+import type { Action, SubjectType, UserRole } from '@site-audit/core';
 import type { Kysely } from 'kysely';
 
 // SQLite takes no booleans or dates, so flags are 0 or 1 and instants are ISO text in UTC, which sorts by time.
@@ -114,20 +114,10 @@ export interface PhotoRow {
   uploadedAt: string;
 }
 
-export interface ActionRow {
+export interface ActionRow extends Required<Action> {
   orgId: string;
-  id: string;
-  auditId: string;
-  questionId: string | null;
-  title: string;
-  description: string;
-  priority: Priority;
-  dueDate: string;
-  assigneeId: string;
-  status: ActionStatus;
   authorId: string;
   createdAt: string;
-  notifyState: NotifyState;
   notifyReason: string | null;
   permanent: Flag;
 }
