@@ -1,0 +1,53 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useStore } from 'zustand';
+
+import { Content } from '@/components/ui/Screen';
+import type { AuditEditor } from '@/services/editing/auditEditor';
+import { outlineAudit, type OutlinedSection } from '@/services/report/outline';
+import type { AuditAttachments } from '@/services/store/attachments';
+import type { LocalAudit } from '@/services/store/auditQueries';
+
+import { ReviewRowView } from './ReviewRowView';
+import { reviewRows, sectionKey, type ReviewRow } from './reviewRows';
+import { ReviewSummary } from './ReviewSummary';
+
+const FOOT = { paddingBottom: 24 };
+const STAY_PUT = { disabled: true };
+
+interface ReviewListProps {
+  audit: LocalAudit;
+  editor: AuditEditor;
+  attachments: AuditAttachments;
+}
+
+export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
+  const list = useRef<FlashListRef<ReviewRow>>(null);
+  // The state is new after each edit, and so renews what is read from the sheet.
+  const state = useStore(editor.state);
+  const rows = reviewRows(outlineAudit(editor.sheet, state, attachments));
+  const { id: auditId, status } = audit;
+
+  const showSection = (section: OutlinedSection) => {
+    const key = sectionKey(section);
+    void list.current?.scrollToIndex({ index: rows.findIndex((row) => row.key === key) });
+  };
+
+  return (
+    <FlashList
+      ref={list}
+      testID="review-list"
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) => (
+        <Content>
+          <ReviewRowView row={item} auditId={auditId} status={status} onShowSection={showSection} />
+        </Content>
+      )}
+      ListHeaderComponent={<ReviewSummary audit={audit} tally={state.tally} attachments={attachments} />}
+      contentContainerStyle={FOOT}
+      maintainVisibleContentPosition={STAY_PUT}
+    />
+  );
+}

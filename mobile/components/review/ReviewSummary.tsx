@@ -1,0 +1,91 @@
+import {
+  countOf,
+  formatCount,
+  formatDay,
+  formatScore,
+  isEditable,
+  SUBJECT_TYPE_LABELS,
+  type Tally,
+} from '@site-audit/core';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Content } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSaveState } from '@/hooks/useSaveState';
+import type { Attachments } from '@/services/store/attachments';
+import type { LocalAudit } from '@/services/store/auditQueries';
+
+const NOT_SAVED = 'Some changes are not on this device’s storage yet. Free some space, and they will be saved.';
+
+interface ReviewSummaryProps {
+  audit: LocalAudit;
+  tally: Tally;
+  attachments: Attachments;
+}
+
+export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps) {
+  const navigation = useAppNavigation();
+  const saveState = useSaveState(audit.id);
+  const kind = [SUBJECT_TYPE_LABELS[audit.subjectType], audit.subjectReference].filter(Boolean).join(' · ');
+  const counts = [
+    `${formatCount(tally.answered)} of ${formatCount(tally.visible)} answered`,
+    countOf(attachments.photos.length, 'photo'),
+    countOf(attachments.actions.length, 'action'),
+  ];
+  return (
+    <Content className="gap-3 pt-4">
+      {saveState === 'failed' && <Banner tone="danger" title="Not saved" message={NOT_SAVED} />}
+      <Card className="gap-3">
+        <View className="flex-row flex-wrap gap-2">
+          {audit.status === 'synced' && <Badge label="Read-only" icon={Lock} />}
+          {audit.origin === 'withdrawn' && <Badge label="No longer assigned" tone="warning" />}
+          {audit.dueDate && (
+            <Badge label={`Due ${formatDay(audit.dueDate, 'short')}`} icon={Calendar} className="ml-auto" />
+          )}
+        </View>
+        <View className="gap-0.5">
+          <Text variant="title" heading={2}>
+            {audit.subjectName}
+          </Text>
+          <Text variant="small" tone="muted">
+            {kind}
+          </Text>
+          <Text variant="small" tone="muted">{`${audit.templateName} · v${audit.templateVersion}`}</Text>
+        </View>
+        <View className="gap-2 rounded-xl bg-tint p-3">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="label" tone="muted">
+              Score
+            </Text>
+            <Text variant="display" tone="primary" testID="score" className="shrink">
+              {formatScore(tally)}
+            </Text>
+          </View>
+          {tally.maxScore > 0 && <ProgressBar label="Score" value={tally.score} max={tally.maxScore} />}
+          <Text variant="small" tone="muted">
+            {counts.join(' · ')}
+          </Text>
+        </View>
+        {isEditable(audit.status) && (
+          <Button
+            compact
+            variant="secondary"
+            label="Add action"
+            icon={Flag}
+            onPress={() => navigation.navigate('ActionForm', { auditId: audit.id })}
+            className="md:self-start"
+          />
+        )}
+      </Card>
+    </Content>
+  );
+}

@@ -1,0 +1,36 @@
+import Share from 'lucide-react-native/icons/share-2';
+import { useRef, useState } from 'react';
+import type { View } from 'react-native';
+
+import { useCommand } from '@/components/context/useCommand';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { sharePdf } from '@/services/device/pdf';
+import type { PdfRequest } from '@/services/device/pdfRequest';
+
+/** Says nothing afterwards, because a cancelled share sheet closes just as a used one does. */
+export function ShareBar({ report }: { report: PdfRequest }) {
+  const run = useCommand();
+  const button = useRef<View>(null);
+  const [sharing, setSharing] = useState(false);
+  const share = async () => {
+    setSharing(true);
+    // Phones measure before they return. A browser does so later, and has no use for an anchor.
+    const request = { ...report };
+    button.current?.measureInWindow((x, y, width, height) => (request.anchor = { x, y, width, height }));
+    await run(() => sharePdf(request));
+    setSharing(false);
+  };
+  return (
+    <BottomBar>
+      <Button
+        ref={button}
+        label="Share"
+        icon={Share}
+        busy={sharing}
+        onPress={share}
+        className="grow md:min-w-48 md:grow-0"
+      />
+    </BottomBar>
+  );
+}
