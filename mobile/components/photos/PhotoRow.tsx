@@ -5,25 +5,29 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
+import { useFileUri } from '@/hooks/useFileUri';
 import { useWorkspace } from '@/hooks/useSession';
-import { typeCaption } from '@/services/photos/photoCommands';
+import { latestCaption, typeCaption } from '@/services/photos/photoCommands';
 import type { LocalPhoto } from '@/services/store/photos';
 
 import { Thumbnail } from './Thumbnail';
 import { useDeletePhoto } from './useDeletePhoto';
+import { MISSING_FILE } from './wording';
 
 export const ROW_THUMBNAIL = 80;
 
 export function PhotoRow({ photo, index, onView }: { photo: LocalPhoto; index: number; onView: () => void }) {
   const workspace = useWorkspace();
   const deletePhoto = useDeletePhoto();
-  const [caption, setCaption] = useState(photo.caption);
+  const [caption, setCaption] = useState(() => latestCaption(workspace, photo));
+  const missing = useFileUri(photo.localUri) === null;
   return (
     <View className="flex-row items-center">
       <Thumbnail photo={photo} index={index} size={ROW_THUMBNAIL} onPress={onView} />
       <TextField
         label={`Caption for photo ${index + 1}`}
         hideLabel
+        error={missing ? `${MISSING_FILE} Delete it and add it again.` : undefined}
         placeholder="Add a caption"
         limit={LIMITS.captionLength}
         returnKeyType="done"

@@ -1,21 +1,28 @@
-import { LIMITS } from '@site-audit/core';
+import { countOf, LIMITS } from '@site-audit/core';
 
-import type { IntakeResult } from '@/services/photos/photoIntake';
+import type { Setback } from '@/services/photos/photoIntake';
 
 export const LIMIT_NOTE = `A question holds up to ${LIMITS.photosPerQuestion} photos.`;
+
+export const MISSING_FILE = 'This photo’s file is missing from this device.';
 
 export function countOfLimit(count: number): string {
   return `${count} of ${LIMITS.photosPerQuestion}`;
 }
 
-/** Empty when every file became a photo. */
-export function describeIntake({ leftOut, notImages }: IntakeResult): string {
-  return [
-    leftOut > 0 && `${leftOut === 1 ? '1 photo was' : `${leftOut} photos were`} left out. ${LIMIT_NOTE}`,
-    notImages === 1 && '1 file is not an image that can be read, so it was not added.',
-    notImages > 1 && `${notImages} files are not images that can be read, so they were not added.`,
-  ]
-    .filter(Boolean)
+const wasOrWere = (count: number) => (count === 1 ? 'was' : 'were');
+
+const SETBACKS: Record<Setback, (count: number) => string> = {
+  leftOut: (count) => `${countOf(count, 'photo')} ${wasOrWere(count)} left out. ${LIMIT_NOTE}`,
+  notImage: (count) => `${countOf(count, 'file')} could not be read as an image and ${wasOrWere(count)} not added.`,
+  locked: (count) => `${countOf(count, 'photo')} ${wasOrWere(count)} not added, because the report is locked.`,
+  lost: (count) =>
+    `${countOf(count, 'photo')} could not be saved before the app closed. Add ${count === 1 ? 'it' : 'them'} again.`,
+};
+
+export function describeSetbacks(setbacks: Setback[]): string {
+  return [...new Set(setbacks)]
+    .map((kind) => SETBACKS[kind](setbacks.filter((each) => each === kind).length))
     .join(' ');
 }
 

@@ -1,12 +1,20 @@
 import type { Workspace } from '../account/workspace';
+import type { Autosave } from '../editing/autosave';
 import { readPendingPick, savePendingPick } from '../store/pendingPick';
 import { deletePhotoRow, saveCaption, type LocalPhoto, type PhotoTarget } from '../store/photos';
 import { removePhotoFiles } from './photoFiles';
-import type { IntakeResult } from './photoIntake';
 
 const captionKey = (photo: LocalPhoto) => `caption:${photo.id}`;
 
+/** By photo id. A sheet that is reopened while a write keeps failing must still show what was typed. */
+const typedCaptions = new WeakMap<Autosave, Map<string, string>>();
+
+export function latestCaption({ autosave }: Workspace, photo: LocalPhoto): string {
+  return typedCaptions.get(autosave)?.get(photo.id) ?? photo.caption;
+}
+
 export function typeCaption({ autosave }: Workspace, photo: LocalPhoto, caption: string): void {
+  typedCaptions.set(autosave, (typedCaptions.get(autosave) ?? new Map<string, string>()).set(photo.id, caption));
   autosave.save(photo.auditId, {
     key: captionKey(photo),
     topic: 'work',
@@ -27,14 +35,14 @@ function notePick({ store }: Workspace, target: PhotoTarget | null): Promise<voi
   return store.write((scope) => savePendingPick(scope, target), []).catch(() => undefined);
 }
 
-export async function addFromLibrary(workspace: Workspace, target: PhotoTarget, pick: Picker): Promise<IntakeResult> {
+/** Opens the picker, having noted which question it is for. */
+export async function pickFor(workspace: Workspace, target: PhotoTarget, pick: Picker): Promise<string[]> {
   await notePick(workspace, target);
-  const sourceUris = await pick().finally(() => notePick(workspace, null));
-  return workspace.photos.add(target, sourceUris);
+  return pick().finally(() => void notePick(workspace, null));
 }
 
 /** Adds the selection that was being made when the system ended the app. */
-export async function resumePick(workspace: Workspace, takeInterrupted: Picker): Promise<IntakeResult> {
+export async function resumePick(workspace: Workspace, takeInterrupted: Picker): Promise<void> {
   const target = await workspace.store.read(readPendingPick);
-  return target ? addFromLibrary(workspace, target, takeInterrupted) : { added: 0, leftOut: 0, notImages: 0 };
+  if (target) await workspace.photos.add(target, await pickFor(workspace, target, takeInterrupted));
 }

@@ -97,6 +97,7 @@ const MIGRATIONS = [
     account INTEGER NOT NULL,
     auditId TEXT NOT NULL,
     questionId TEXT NOT NULL,
+    source TEXT NOT NULL,
     takenAt TEXT NOT NULL,
     ${BELONGS_TO_AUDIT}
   );

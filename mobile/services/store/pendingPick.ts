@@ -11,5 +11,5 @@ export async function readPendingPick({ first, account }: Scope): Promise<PhotoT
   const row = await first<{ pendingPick: string | null }>(
     sql`SELECT pendingPick FROM accounts WHERE account = ${account}`,
   );
-  return row?.pendingPick ? JSON.parse(row.pendingPick) : null;
+  return row?.pendingPick ? (JSON.parse(row.pendingPick) as PhotoTarget) : null;
 }
