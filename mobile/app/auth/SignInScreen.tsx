@@ -1,5 +1,35 @@
-import { TopBar } from '@/components/ui/TopBar';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Hero } from '@/components/auth/Hero';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { FormScrollView } from '@/components/ui/keyboard';
+import { Text } from '@/components/ui/Text';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+const FILL = { flexGrow: 1 };
 
 export function SignInScreen() {
-  return <TopBar title="SignIn" />;
+  const { isTablet } = useBreakpoint();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-surface">
+      <FormScrollView contentContainerStyle={FILL}>
+        <View className={`grow ${isTablet ? 'flex-row' : ''}`}>
+          <Hero className={isTablet ? 'flex-1' : 'pb-16'} style={{ paddingTop: top + (isTablet ? 0 : 56) }} />
+          <View
+            className={`bg-surface ${isTablet ? 'flex-1 justify-center' : '-mt-6 grow rounded-t-3xl'}`}
+            style={{ paddingBottom: bottom, paddingLeft: isTablet ? 0 : left, paddingRight: right }}
+          >
+            <View className="w-full max-w-md gap-4 self-center px-[20px] py-7">
+              <Text variant="title" heading={2}>
+                Sign in
+              </Text>
+              <SignInForm />
+            </View>
+          </View>
+        </View>
+      </FormScrollView>
+    </View>
+  );
 }

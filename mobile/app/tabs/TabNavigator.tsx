@@ -1,5 +1,22 @@
-import { TopBar } from '@/components/ui/TopBar';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TabBar } from '@/components/shell/TabBar';
+import type { TabRoutes } from '@/hooks/routes';
+import { useInterruptedPick } from '@/hooks/useInterruptedPick';
+
+import { AuditsScreen } from './AuditsScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { SyncScreen } from './SyncScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
-  return <TopBar title="Audits" />;
+  useInterruptedPick();
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Audits" component={AuditsScreen} />
+      <Tabs.Screen name="Sync" component={SyncScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
 }

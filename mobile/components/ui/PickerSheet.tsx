@@ -60,7 +60,7 @@ function withPinned(items: readonly PickerItem[], keys: readonly string[], title
   return [title, ...pinned, ...(others.length > 0 ? ['Others'] : []), ...others];
 }
 
-function PickerList({
+export function PickerList({
   title,
   items,
   selectedKey,

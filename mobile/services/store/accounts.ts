@@ -33,3 +33,10 @@ export async function recordSyncTime({ run, account, now }: Scope): Promise<void
 export async function recordRefreshTime({ run, account, now }: Scope): Promise<void> {
   await run(sql`UPDATE accounts SET lastRefreshAt = ${now.toISOString()} WHERE account = ${account}`);
 }
+
+export async function readDatabaseBytes({ first }: Queries): Promise<number> {
+  const size = await first<{ bytes: number }>(
+    sql`SELECT page_count * page_size AS bytes FROM pragma_page_count(), pragma_page_size()`,
+  );
+  return size?.bytes ?? 0;
+}

@@ -1,0 +1,40 @@
+import { countOf } from '@site-audit/core';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useWorkspace } from '@/hooks/useSession';
+import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { readAccountTimes } from '@/services/store/accounts';
+import type { Scope } from '@/services/store/store';
+import { listTemplateChoices } from '@/services/store/templates';
+
+import { describeMoment } from './wording';
+
+async function readReadiness(scope: Scope) {
+  const checklists = (await listTemplateChoices(scope)).filter((template) => !template.problem).length;
+  return { checklists, ...(await readAccountTimes(scope)) };
+}
+
+interface OfflineReadinessProps {
+  /** Those that can be worked on. */
+  audits: number;
+  onRefresh(): Promise<void>;
+}
+
+export function OfflineReadiness({ audits, onRefresh }: OfflineReadinessProps) {
+  const { clock } = useWorkspace().device;
+  const { data } = useStoreQuery(['readiness'], readReadiness);
+  const summary = data?.lastRefreshAt
+    ? `Ready offline: ${countOf(audits, 'audit')}, ${countOf(data.checklists, 'checklist')}. Refreshed ${describeMoment(data.lastRefreshAt, clock.now())}.`
+    : 'Nothing is downloaded for offline work yet.';
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text variant="caption" tone="muted" className="flex-1" testID="offline-readiness">
+        {data ? summary : ''}
+      </Text>
+      <IconButton icon={RefreshCw} size={18} tone="primary" label="Refresh" onPress={onRefresh} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { colours } from '@/config/tokens';
+
+const GRADIENT = [colours.accent, colours.primary, colours.deep] as const;
+
+export function Hero({ className = '', ...rest }: ViewProps) {
+  return (
+    <View className={`items-center justify-center bg-primary px-6 ${className}`} {...rest}>
+      <LinearGradient colors={GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={StyleSheet.absoluteFill} />
+      <View className="mb-3 rounded-3xl bg-white/15 p-4">
+        <Icon icon={ClipboardCheck} tone="inverse" size={40} />
+      </View>
+      <Text variant="display" tone="inverse" heading={1} centred>
+        Site Audit
+      </Text>
+      <Text variant="small" tone="inverse" centred className="mt-1">
+        Audits, photos and actions, with or without signal
+      </Text>
+    </View>
+  );
+}

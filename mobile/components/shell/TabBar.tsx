@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { countOf } from '@site-audit/core';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { pressOnSpace } from '@/components/ui/pressOnSpace';
+import { Text } from '@/components/ui/Text';
+import { useReportedBarHeight } from '@/components/ui/useBarClearance';
+import type { TabRoutes } from '@/hooks/routes';
+import { EVERYTHING, useStoreQuery } from '@/hooks/useStoreQuery';
+import { countQueue } from '@/services/store/queue';
+
+const TABS: [keyof TabRoutes, Glyph][] = [
+  ['Audits', ClipboardList],
+  ['Sync', RefreshCw],
+  ['Settings', Settings],
+];
+
+/** Our own, because the stock bar has a fixed height and cuts its labels off at large text sizes. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { data: pending = 0 } = useStoreQuery(['pending'], countQueue, EVERYTHING);
+  const reportHeight = useReportedBarHeight();
+  return (
+    <View
+      className="border-t border-line bg-surface"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <View role="tablist" onLayout={reportHeight} className="w-full max-w-sheet flex-row self-center">
+        {TABS.map(([name, icon]) => {
+          const selected = state.routes[state.index]?.name === name;
+          const count = name === 'Sync' ? pending : 0;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={selected}
+              accessibilityHint={count > 0 ? countOf(count, 'pending item') : undefined}
+              onPress={() => navigation.navigate(name)}
+              className="min-h-14 grow basis-0 items-center gap-0.5 pb-1.5 pt-2 active:bg-pressed"
+              {...pressOnSpace}
+            >
+              <View className={`rounded-full px-[16px] py-1 ${selected ? 'bg-tint' : 'bg-transparent'}`}>
+                <Icon icon={icon} size={22} tone={selected ? 'primary' : 'muted'} />
+                {count > 0 && (
+                  <View className="absolute -top-1 left-[32px] min-w-5 rounded-full bg-primary px-1.5 py-0.5">
+                    <Text variant="caption" weight="bold" tone="inverse" centred testID="sync-badge">
+                      {count > 99 ? '99+' : count}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text variant="caption" weight={selected ? 'semibold' : 'medium'} tone={selected ? 'primary' : 'muted'}>
+                {name}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

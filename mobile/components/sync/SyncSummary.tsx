@@ -1,0 +1,86 @@
+import { countOf, isEditable } from '@site-audit/core';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { View } from 'react-native';
+
+import { describeMoment } from '@/components/audits/wording';
+import { useToast } from '@/components/context/ToastContext';
+import { useCommand } from '@/components/context/useCommand';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useWorkspace } from '@/hooks/useSession';
+import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { useIsOffline, useSyncState } from '@/hooks/useSync';
+import { useWait } from '@/hooks/useWait';
+import { readAccountTimes } from '@/services/store/accounts';
+import type { QueuedAudit } from '@/services/store/queuedAudits';
+
+import { formatBytes } from './wording';
+
+function Progress({ queue }: { queue: QueuedAudit[] }) {
+  const waitOf = useWait();
+  const { running, sent } = useSyncState((state) => state);
+  const toGo = queue.filter((queued) => !waitOf(queued)).flatMap((queued) => queued.items);
+  if (!running || toGo.length === 0) return null;
+  const items = sent.items + toGo.length;
+  const bytes = toGo.reduce((sum, item) => sum + item.bytes, sent.bytes);
+  return (
+    <View className="gap-1.5">
+      <ProgressBar value={sent.items} max={items} label="Sync progress" />
+      <Text variant="caption" tone="muted">
+        {`${sent.items} of ${items} sent${bytes > 0 ? ` · ${formatBytes(sent.bytes)} of ${formatBytes(bytes)}` : ''}`}
+      </Text>
+    </View>
+  );
+}
+
+export function SyncSummary({ queue }: { queue: QueuedAudit[] }) {
+  const { sync, device } = useWorkspace();
+  const { refresh } = useRefresh();
+  const run = useCommand();
+  const toast = useToast();
+  const open = useOpenScreen();
+  const offline = useIsOffline();
+  const lastSyncAt = useStoreQuery(['times'], readAccountTimes).data?.lastSyncAt;
+  const pending = queue.reduce((count, { items }) => count + items.length, 0);
+
+  const syncNow = () => {
+    const [first] = queue;
+    if (first && queue.every(({ audit }) => isEditable(audit.status))) {
+      toast({
+        message: `Nothing is ready to send. Complete ${first.audit.subjectName} and mark it ready first.`,
+        action: { label: 'Open', onPress: () => open(first.audit) },
+      });
+    } else if (offline) {
+      toast({ message: 'You’re offline. Sync starts by itself when the connection returns.' });
+    }
+    // Not awaited: the button stays usable, and the engine joins a second tap to the run in progress.
+    void run(() => sync.syncNow(refresh));
+  };
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="rounded-xl bg-tint p-3">
+          <Icon icon={pending > 0 ? CloudUpload : CloudCheck} tone="primary" size={22} />
+        </View>
+        <View className="flex-1">
+          <Text variant="subtitle" weight="bold" role="status" testID="pending-count">
+            {pending > 0 ? countOf(pending, 'pending item') : 'No pending items'}
+          </Text>
+          <Text variant="small" tone="muted">
+            {lastSyncAt ? `Last sync ${describeMoment(lastSyncAt, device.clock.now())}` : 'Not synced yet'}
+          </Text>
+        </View>
+      </View>
+      <Progress queue={queue} />
+      <Button label="Sync now" icon={RefreshCw} onPress={syncNow} />
+    </Card>
+  );
+}
