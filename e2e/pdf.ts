@@ -21,7 +21,7 @@ const hex = (channels: Iterable<number>) => `#${Buffer.from([...channels]).toStr
  */
 export async function readPdf(bytes: Uint8Array) {
   const { OPS } = await getResolvedPDFJS();
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { stopAtErrors: true });
   const pages = (await extractText(pdf)).text.map((text) => text.normalize('NFKC').replace(/\s+/g, ' '));
   const colours = new Set<string>();
   const images: { page: number; width: number; height: number; colour: string }[] = [];

@@ -22,28 +22,29 @@ function figure({ caption }: LocalPhoto, image: ReportImage = { absent: 'missing
   const picture =
     'base64' in image
       ? markup`<img alt="${isBlank(caption) ? 'Photo' : caption}" src="data:image/jpeg;base64,${image.base64}">`
-      : markup`<p class="absent">Photo ${ABSENCES[image.absent]}.</p>`;
+      : markup`<p class="absent" dir="ltr">Photo ${ABSENCES[image.absent]}.</p>`;
   return markup`<figure>${picture}${!isBlank(caption) && markup`<figcaption dir="auto">${caption}</figcaption>`}</figure>`;
 }
 
+/** The row takes its direction from the first text with no `dir` of its own, which is the question. */
 function entry({ images }: Report, line: Markup, photos: LocalPhoto[], isLong = false): Markup {
   const figures = photos.map((photo) => figure(photo, images.get(photo.id)));
   const isWhole = photos.length <= PHOTOS_KEPT_TOGETHER;
   return markup`
-<article class="${isWhole && 'whole'} ${isLong && 'long'}"><div class="line ${!isWhole && 'lead'}">${line}</div>${
+<article dir="auto" class="${isWhole && 'whole'} ${isLong && 'long'}"><div class="line ${!isWhole && 'lead'}">${line}</div>${
     figures.length > 0 && markup`<div class="under">${figures}</div>`
   }</article>`;
 }
 
 function question(number: number | null, label: string, answer: Markup): Markup {
-  return markup`<span class="number">${number}</span><div class="pair"><h3 dir="auto">${label}</h3>${answer}</div>`;
+  return markup`<span class="number">${number}</span><div class="pair"><h3>${label}</h3>${answer}</div>`;
 }
 
 function answerEntry(report: Report, { item, text, score, attachments }: OutlinedAnswer): Markup {
-  const answer = text ? markup`<p class="answer" dir="auto">${text}</p>` : markup`<p class="quiet">Not answered</p>`;
+  const answer = text ? markup`<p class="answer" dir="auto">${text}</p>` : markup`<p class="quiet" dir="ltr">Not answered</p>`;
   const mark =
     report.organisation.pdfStyle.showScores &&
-    markup`<span class="mark">${score && markup`<span class="pill ${scoreTone(score)}">${formatPoints(score)}</span>`}</span>`;
+    markup`<span class="mark">${score && markup`<span dir="ltr" class="pill ${scoreTone(score)}">${formatPoints(score)}</span>`}</span>`;
   const line = markup`${question(item.number, item.question.label, answer)}${mark}`;
   return entry(report, line, attachments.photos, text.length > SHORT_ANSWER_LENGTH);
 }
@@ -51,14 +52,14 @@ function answerEntry(report: Report, { item, text, score, attachments }: Outline
 export function answerSection(report: Report, { title, tally, answers }: OutlinedSection): Markup {
   const isScored = report.organisation.pdfStyle.showScores && tally.maxScore > 0;
   return markup`
-<h2><span dir="auto">${title}</span>${isScored && markup`<span>${formatScore(tally)}</span>`}</h2>
+<h2 dir="auto"><span>${title}</span>${isScored && markup`<span dir="ltr">${formatScore(tally)}</span>`}</h2>
 ${answers.map((answer) => answerEntry(report, answer))}`;
 }
 
 /** Photos that belong to no visible answer. They are sent with the audit, so its record shows them too. */
 export function otherPhotos(report: Report): Markup | false {
   const { hidden, unlinked } = report.outline;
-  const note = markup`<p class="quiet">Hidden by another answer</p>`;
+  const note = markup`<p class="quiet" dir="ltr">Hidden by another answer</p>`;
   const groups = [
     ...hidden.map(({ item, attachments }) => ({
       line: question(item.number, item.question.label, note),

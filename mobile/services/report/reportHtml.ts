@@ -22,7 +22,7 @@ function absentPhotoNotes({ images }: Report): Markup[] {
   const absences = [...images.values()].flatMap((image) => ('absent' in image ? [image.absent] : []));
   return [...new Set(absences)].map((reason) => {
     const count = countOf(absences.filter((each) => each === reason).length, 'photo is', 'photos are');
-    return markup`<p class="notice warning">${count} ${ABSENCES[reason]}. Each is marked where it would stand.</p>`;
+    return markup`<p class="notice warning">${count} ${ABSENCES[reason]}. See the marked gaps below.</p>`;
   });
 }
 

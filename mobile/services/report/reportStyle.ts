@@ -39,8 +39,8 @@ const layoutRules = (brand: string) => `
 html { font: 12.5px/1.4 ${FONT}; color: ${colours.ink}; -webkit-text-size-adjust: 100%; }
 body { margin: 0; word-wrap: break-word; overflow-wrap: anywhere; }
 h1, h2, h3, p, dl, dd, figure { margin: 0; }
-[dir=auto] { white-space: pre-line; unicode-bidi: plaintext; }
-.quiet, dt, figcaption, footer, thead th { color: ${colours.muted}; }
+p[dir], figcaption, h3 { white-space: pre-line; }
+.quiet, .pair h3, dt, figcaption, footer, thead th { color: ${colours.muted}; }
 .brand, h2 { background: ${brand}; color: ${textColourOn(brand)}; }
 
 header { display: flex; align-items: center; justify-content: space-between; gap: 1.5rem; margin-bottom: 1.1rem; }
@@ -75,22 +75,22 @@ article { padding: 0.45rem 0.8rem; border-bottom: 1px solid ${colours.line}; }
 .number { flex: none; min-width: 2.1rem; color: ${colours.muted}; font-variant-numeric: tabular-nums; }
 .pair { flex: 1; min-width: 0; display: flex; align-items: baseline; gap: 0.15rem 1.2rem; }
 .pair > :first-child { flex: 3; }
-.pair > :last-child { flex: 2; }
+.pair > p { flex: 2; text-align: -webkit-match-parent; text-align: match-parent; }
 .long .pair { display: block; }
 h3 { font-size: 1rem; font-weight: 400; }
 .answer, .action h3 { font-weight: 600; }
-.long .answer { font-weight: 500; margin-top: 0.15rem; }
-.mark { flex: none; min-width: 3.6rem; text-align: right; }
+.long .answer { margin-top: 0.15rem; font-weight: 400; text-align: start; }
+.mark { flex: none; min-width: 3.6rem; text-align: end; }
 .pill { padding: 0.05rem 0.45rem; border: 1px solid; border-radius: 0.4rem; font-size: 0.88rem; font-weight: 600;
   white-space: nowrap; }
-.under { margin: 0.3rem 0 0 2.8rem; }
+.under { margin-top: 0.3rem; margin-inline-start: 2.8rem; }
 .action { padding-top: 0.7rem; padding-bottom: 0.7rem; }
 .action h3 { flex: 1; }
 .action dl { margin-top: 0; }
 .action dl > div { padding-top: 0.2rem; }
 .action dl > :nth-child(3) { width: 50%; }
 
-figure { display: inline-block; width: 33.33%; padding: 0.2rem 0.6rem 0.3rem 0; vertical-align: top; }
+figure { display: inline-block; width: 33.33%; padding: 0.2rem 0 0.3rem; padding-inline-end: 0.6rem; vertical-align: top; }
 figure img, .absent { display: block; width: 100%; height: 11rem; border-radius: 0.4rem; background: ${colours.page}; }
 figure img { object-fit: contain; }
 .absent { height: auto; padding: 0.8rem; border: 1px dashed ${colours.faint}; color: ${colours.muted}; }
@@ -109,9 +109,10 @@ footer { margin-top: 1.6rem; padding-top: 0.6rem; border-top: 2px solid ${brand}
   .pair { display: block; }
   .bar { display: none; }
   th, td, article { padding-left: 0.3rem; padding-right: 0.3rem; }
+  td.figure { padding-left: 0.6rem; }
   .number { min-width: 1.5rem; }
   .mark { min-width: 0; }
-  .under { margin-left: 2.2rem; }
+  .under { margin-inline-start: 2.2rem; }
   figure img { height: 7.5rem; }
 }`;
 
