@@ -12,6 +12,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
+import { StatusBadge } from '@/components/audits/StatusBadge';
+import { AuditSyncNotice } from '@/components/sync/AuditSyncNotice';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -44,8 +46,10 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
   return (
     <Content className="gap-3 pt-4">
       {saveState === 'failed' && <Banner tone="danger" title="Not saved" message={NOT_SAVED} />}
+      <AuditSyncNotice audit={audit} />
       <Card className="gap-3">
         <View className="flex-row flex-wrap gap-2">
+          <StatusBadge status={audit.status} />
           {audit.status === 'synced' && <Badge label="Read-only" icon={Lock} />}
           {audit.origin === 'withdrawn' && <Badge label="No longer assigned" tone="warning" />}
           {audit.dueDate && (

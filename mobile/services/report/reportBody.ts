@@ -41,7 +41,9 @@ function question(number: number | null, label: string, answer: Markup): Markup 
 }
 
 function answerEntry(report: Report, { item, text, score, attachments }: OutlinedAnswer): Markup {
-  const answer = text ? markup`<p class="answer" dir="auto">${text}</p>` : markup`<p class="quiet" dir="ltr">Not answered</p>`;
+  const answer = text
+    ? markup`<p class="answer" dir="auto">${text}</p>`
+    : markup`<p class="quiet" dir="ltr">Not answered</p>`;
   const mark =
     report.organisation.pdfStyle.showScores &&
     markup`<span class="mark">${score && markup`<span dir="ltr" class="pill ${scoreTone(score)}">${formatPoints(score)}</span>`}</span>`;
