@@ -41,7 +41,7 @@ export function DraftsSheet({ drafts, onGoOn, onClose }: DraftsSheetProps) {
       {drafts.map((draft) => (
         <Card
           key={draft.id}
-          aria-label={`Finish action: ${draftTitle(draft)}`}
+          aria-label={`Go to action: ${draftTitle(draft)}`}
           onPress={() => finish(draft)}
           className="flex-row flex-wrap items-center gap-2"
         >

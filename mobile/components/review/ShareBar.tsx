@@ -2,15 +2,17 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 
-import { useCommand } from '@/components/context/useCommand';
+import { useToast } from '@/components/context/ToastContext';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { sharePdf } from '@/services/device/pdf';
 import type { PdfRequest } from '@/services/device/pdfRequest';
 
+const FAILED = 'The PDF could not be made. Close other apps, free some space and try again.';
+
 /** Says nothing afterwards, because a cancelled share sheet closes just as a used one does. */
 export function ShareBar({ report }: { report: PdfRequest }) {
-  const run = useCommand();
+  const toast = useToast();
   const button = useRef<View>(null);
   const [sharing, setSharing] = useState(false);
   const share = async () => {
@@ -18,7 +20,7 @@ export function ShareBar({ report }: { report: PdfRequest }) {
     // Phones measure before they return. A browser does so later, and has no use for an anchor.
     const request = { ...report };
     button.current?.measureInWindow((x, y, width, height) => (request.anchor = { x, y, width, height }));
-    await run(() => sharePdf(request));
+    await sharePdf(request).catch(() => toast({ tone: 'danger', message: FAILED }));
     setSharing(false);
   };
   return (
