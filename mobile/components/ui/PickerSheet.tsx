@@ -24,6 +24,8 @@ interface PickerListProps {
   title: string;
   items: readonly PickerItem[];
   selectedKey?: string | null;
+  /** In place of `selectedKey`, where several can be chosen. The items are then check boxes. */
+  tickedKeys?: readonly string[];
   onSelect: (key: string) => void;
   /** Items to move to the top until a search starts. */
   pinnedKeys?: readonly string[];
@@ -64,6 +66,7 @@ export function PickerList({
   title,
   items,
   selectedKey,
+  tickedKeys,
   onSelect,
   pinnedKeys = [],
   pinnedTitle = 'Recent',
@@ -84,7 +87,7 @@ export function PickerList({
       {rows.length === 0 ? (
         <EmptyState icon={SearchX} title="No matches" message="Check the spelling, or try fewer words." />
       ) : (
-        <View role="radiogroup" aria-label={title} className="flex-1">
+        <View role={tickedKeys ? 'group' : 'radiogroup'} aria-label={title} className="flex-1">
           <FlashList
             // A new search starts at the top.
             key={query}
@@ -97,7 +100,12 @@ export function PickerList({
               typeof row === 'string' ? (
                 <SectionHeading title={row} className="px-[20px] pb-1 pt-3" />
               ) : (
-                <Option item={row} checked={row.key === selectedKey} onSelect={onSelect} />
+                <Option
+                  item={row}
+                  role={tickedKeys ? 'checkbox' : 'radio'}
+                  checked={tickedKeys?.includes(row.key) ?? row.key === selectedKey}
+                  onSelect={onSelect}
+                />
               )
             }
           />
@@ -109,12 +117,13 @@ export function PickerList({
 
 function Option({
   item,
+  role,
   checked,
   onSelect,
-}: { item: PickerItem; checked: boolean } & Pick<PickerListProps, 'onSelect'>) {
+}: { item: PickerItem; role: 'radio' | 'checkbox'; checked: boolean } & Pick<PickerListProps, 'onSelect'>) {
   return (
     <Pressable
-      role="radio"
+      role={role}
       aria-checked={checked}
       onPress={() => onSelect(item.key)}
       className={`min-h-14 flex-row items-center gap-3 border-b border-line px-[20px] py-2.5 active:bg-pressed ${checked ? 'bg-tint' : ''}`}

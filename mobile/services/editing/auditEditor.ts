@@ -1,4 +1,5 @@
 import {
+  completionProblem,
   EMPTY_ENTRY,
   isEmptyEntry,
   type AnswerProblem,
@@ -19,6 +20,8 @@ export interface EditorState {
   tally: Tally;
   /** By section index. A section's tally keeps its identity until a change touches that section. */
   sectionTallies: Tally[];
+  /** How many questions block Complete. Null until Complete has been refused. */
+  remaining: number | null;
 }
 
 /** Answers that a change has just cleared by hiding their questions. */
@@ -38,17 +41,28 @@ export class AuditEditor {
   readonly state: StoreApi<EditorState>;
   private readonly clearingListeners = new Set<(clearing: Clearing) => void>();
   private typing: Cause | null = null;
+  private blocking: Set<ChecklistItem> | null = null;
 
   constructor(
     readonly auditId: string,
     readonly sheet: AnswerSheet,
     private readonly autosave: Autosave,
   ) {
-    this.state = createStore(() => ({
+    this.state = createStore<EditorState>(() => ({
       visibleItems: sheet.visibleItems(),
       tally: sheet.tally(),
       sectionTallies: sheet.checklist.sections.map((_, index) => sheet.sectionTally(index)),
+      remaining: null,
     }));
+  }
+
+  isTyping(item: ChecklistItem): boolean {
+    return this.typing?.item === item;
+  }
+
+  /** Whether Complete has been refused, and this question would stop it again. */
+  isBlocking(item: ChecklistItem): boolean {
+    return this.blocking?.has(item) ?? false;
   }
 
   /** For a tap or a pick. Answers that it hides are cleared in the same transaction. */
@@ -78,7 +92,10 @@ export class AuditEditor {
   complete(): AnswerProblem[] {
     this.finishTyping();
     this.saveTally();
-    return this.sheet.problems();
+    const problems = this.sheet.problems();
+    this.blocking = problems.length > 0 ? new Set(problems.map(({ item }) => item)) : null;
+    this.state.setState({ remaining: this.blocking?.size ?? null });
+    return problems;
   }
 
   onClearing(listener: (clearing: Clearing) => void): () => void {
@@ -111,7 +128,10 @@ export class AuditEditor {
     for (const [item, entry] of entries) {
       const toggled = sheet.set(item, entry);
       visibilityChanged ||= toggled.length > 0;
-      for (const each of [item, ...toggled]) touchedSections.add(each.sectionIndex);
+      for (const each of [item, ...toggled]) {
+        touchedSections.add(each.sectionIndex);
+        this.recheck(each);
+      }
       const questionId = item.question.id;
       this.autosave.save(auditId, {
         key: `answer:${questionId}`,
@@ -126,7 +146,15 @@ export class AuditEditor {
       sectionTallies: state.sectionTallies.map((tally, index) =>
         touchedSections.has(index) ? sheet.sectionTally(index) : tally,
       ),
+      remaining: this.blocking?.size ?? null,
     }));
+  }
+
+  private recheck(item: ChecklistItem): void {
+    const { blocking, sheet } = this;
+    if (!blocking) return;
+    if (sheet.isVisible(item) && completionProblem(item.question, sheet.entry(item))) blocking.add(item);
+    else blocking.delete(item);
   }
 
   private saveTally(): void {

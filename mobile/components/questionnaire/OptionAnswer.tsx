@@ -1,0 +1,86 @@
+import { describeAnswer, formatCount, type AnswerValue, type Question } from '@site-audit/core';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { FieldError } from '@/components/ui/Field';
+import { PickerSheet } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
+
+import type { AnswerProps } from './answerProps';
+import { scoreTone } from './scoreTone';
+
+// More would fill several screens, and be quicker to search than to read.
+const MOST_TILES = 24;
+
+export function showsTiles({ type, options }: Question): boolean {
+  return (type === 'radio' || type === 'checkbox') && options.length <= MOST_TILES;
+}
+
+function tickedValues(value: AnswerValue): string[] {
+  return Array.isArray(value) ? value : [];
+}
+
+/** Ticks are kept in the options' order, so the same ticks are always the same answer. */
+function afterPress(question: Question, value: AnswerValue, pressed: string): AnswerValue {
+  if (question.type !== 'checkbox') return pressed;
+  const ticked = new Set(tickedValues(value));
+  if (!ticked.delete(pressed)) ticked.add(pressed);
+  return ticked.size > 0 ? question.options.map((option) => option.value).filter((each) => ticked.has(each)) : null;
+}
+
+export function TileAnswer({ item: { question }, entry: { value }, error, onChoose }: AnswerProps) {
+  const multiple = question.type === 'checkbox';
+  const choices = question.options.map((option) => ({
+    ...option,
+    tone: multiple ? undefined : scoreTone(question, option.value),
+  }));
+  return (
+    <>
+      <ChoiceGroup
+        label={question.label}
+        choices={choices}
+        selected={value}
+        multiple={multiple}
+        onPress={(pressed) => onChoose(afterPress(question, value, pressed))}
+      />
+      {error ? <FieldError message={error} /> : null}
+    </>
+  );
+}
+
+export function ListAnswer({ item: { question }, entry: { value }, error, onChoose }: AnswerProps) {
+  const [open, setOpen] = useState(false);
+  const ticked = question.type === 'checkbox' ? tickedValues(value) : undefined;
+  const close = () => setOpen(false);
+  return (
+    <>
+      <SelectField
+        hideLabel
+        label={question.label}
+        value={describeAnswer(question, value)}
+        placeholder={ticked && 'Choose any that apply…'}
+        error={error}
+        onPress={() => setOpen(true)}
+        onClear={question.mandatory ? undefined : () => onChoose(null)}
+      />
+      {open && (
+        <PickerSheet
+          visible
+          title={question.label}
+          subtitle={ticked && `${formatCount(ticked.length)} of ${formatCount(question.options.length)} chosen`}
+          searchLabel="Search options"
+          items={question.options.map((option) => ({ key: option.value, label: option.label }))}
+          selectedKey={typeof value === 'string' ? value : null}
+          tickedKeys={ticked}
+          onSelect={(pressed) => {
+            onChoose(afterPress(question, value, pressed));
+            if (!ticked) close();
+          }}
+          onClose={close}
+          footer={ticked && <Button label="Done" className="grow" onPress={close} />}
+        />
+      )}
+    </>
+  );
+}

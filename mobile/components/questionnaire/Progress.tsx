@@ -1,0 +1,26 @@
+import { formatCount, formatScore, type Tally } from '@site-audit/core';
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+
+import { useEditorState } from './QuestionnaireContext';
+
+export function formatProgress({ answered, visible }: Tally): string {
+  return `${formatCount(answered)} of ${formatCount(visible)}`;
+}
+
+export function Progress() {
+  const tally = useEditorState((state) => state.tally);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 px-[16px] py-2.5">
+      <Text variant="small" tone="muted" testID="progress">
+        {formatProgress(tally)}
+      </Text>
+      <ProgressBar label="Questions answered" value={tally.answered} max={tally.visible} className="grow basis-8" />
+      <Text variant="label" weight="bold" tone="primary" testID="score" accessibilityHint="Running score">
+        {formatScore(tally)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
+import { SectionChip, SectionRailRow } from './SectionTab';
+
+const CHIPS_STYLE = { paddingHorizontal: 12 };
+const RAIL_STYLE = { padding: 8 };
+const NO_POSITION_KEEPING = { disabled: true };
+
+/** The sections that have a question showing, as a row of chips or as a rail. */
+export function SectionTabs({ rail }: { rail?: boolean }) {
+  const { guide } = useQuestionnaire();
+  const sectionIndexes = useEditorState(
+    useShallow(({ sectionTallies }) => sectionTallies.flatMap(({ visible }, index) => (visible > 0 ? index : []))),
+  );
+  const current = sectionIndexes.indexOf(useStore(guide.state, (state) => state.sectionIndex));
+  const list = useRef<FlashListRef<number>>(null);
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    if (loaded) void list.current?.scrollToIndex({ index: current, viewPosition: 0.5 });
+  }, [loaded, current]);
+
+  const Tab = rail ? SectionRailRow : SectionChip;
+  return (
+    <View
+      role="tablist"
+      aria-label="Sections"
+      className={rail ? 'w-rail max-w-[40%] border-r border-line bg-surface' : 'pb-2.5'}
+    >
+      <FlashList
+        ref={list}
+        horizontal={!rail}
+        data={sectionIndexes}
+        keyExtractor={String}
+        renderItem={({ item }) => <Tab sectionIndex={item} />}
+        contentContainerStyle={rail ? RAIL_STYLE : CHIPS_STYLE}
+        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+        drawDistance={100}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onLoad={() => setLoaded(true)}
+      />
+    </View>
+  );
+}
