@@ -1,4 +1,3 @@
-import { formatDay, localDay, localTime } from '@site-audit/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -6,9 +5,11 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { describeMoment } from '@/components/audits/wording';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
+import { useWorkspace } from '@/hooks/useSession';
 import type { LocalPhoto } from '@/services/store/photos';
 
 import { DarkScreen } from './DarkScreen';
@@ -40,12 +41,12 @@ function OpenViewer({ photos, photo, onView }: Omit<PhotoViewerProps, 'photoId'>
   const [scale, setScale] = useState(1);
   const [gestures] = useState(() => new ViewerGestures(setScale));
   const index = photos.indexOf(photo);
-  const added = new Date(photo.takenAt);
+  const { clock } = useWorkspace().device;
   const step = (by: number) => onView((photos[index + by] ?? photo).id);
   return (
     <DarkScreen
       title={`Photo ${index + 1} of ${photos.length}`}
-      subtitle={`Added ${formatDay(localDay(added))} at ${localTime(added)}`}
+      subtitle={`Added ${describeMoment(photo.takenAt, clock.now())}`}
       closeLabel="Close photo"
       onClose={() => onView(null)}
     >

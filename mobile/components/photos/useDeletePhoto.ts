@@ -1,3 +1,4 @@
+import { deletionWarning } from '@/components/audits/wording';
 import { useConfirm } from '@/components/context/ConfirmContext';
 import { useCommand } from '@/components/context/useCommand';
 import { deletePhoto } from '@/services/photos/photoCommands';
@@ -10,10 +11,10 @@ export function useDeletePhoto(): (photo: LocalPhoto) => Promise<unknown> {
   const run = useCommand();
   return (photo) =>
     run(async (workspace) => {
-      await workspace.store.read((scope) => readAudit(scope, photo.auditId));
+      const audit = await workspace.store.read((scope) => readAudit(scope, photo.auditId));
       const confirmed = await confirm({
         title: 'Delete this photo?',
-        message: 'The photo and its caption are removed from the report. This can’t be undone.',
+        message: `The photo and its caption are removed from the report for good. ${deletionWarning(audit)}`.trim(),
         confirmLabel: 'Delete photo',
         destructive: true,
       });
