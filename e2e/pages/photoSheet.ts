@@ -26,9 +26,11 @@ export class PhotoSheet {
 
   /** Doesn't wait for them to be stored. */
   async choose(files: Upload[]) {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.dialog.getByRole('button', { name: 'Library' }).click();
-    await (await chooser).setFiles(files as string[]);
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.dialog.getByRole('button', { name: 'Library' }).click(),
+    ]);
+    await chooser.setFiles(files as string[]);
   }
 
   /** Adds these files, or this many generated photos, and waits until they are stored. */

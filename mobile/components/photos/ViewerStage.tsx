@@ -51,7 +51,9 @@ export function ViewerStage({ photos, photo, gestures, onStep }: ViewerStageProp
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={(event) => gestures.begin(event)}
+      onResponderStart={(event) => gestures.move(event)}
       onResponderMove={(event) => gestures.move(event)}
+      onResponderEnd={(event) => gestures.move(event)}
       onResponderRelease={({ nativeEvent }) => release(gestures.end(nativeEvent.timestamp))}
       onResponderTerminate={() => release(0)}
     >
