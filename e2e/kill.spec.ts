@@ -34,7 +34,9 @@ async function readScreen(page: Page) {
   const captions = {};
   for (const id of QUESTIONS) {
     photos[id] = Number((await photoButton(page, id).textContent()).replace(/\D/g, ''));
-    const [first] = await card(page, id).getByRole('button', { name: /^View photo 1\b/ }).all();
+    const [first] = await card(page, id)
+      .getByRole('button', { name: /^View photo 1\b/ })
+      .all();
     captions[id] = (await first?.getAttribute('aria-label'))?.split(': ')[1] ?? '';
   }
   const [grade = ''] = await page.getByRole('radio', { checked: true }).allTextContents();

@@ -20,12 +20,16 @@ test.beforeEach(async ({ start, tabs }) => {
 
 const fullSized = async (page: Page) => (await storedPhotoFiles(page)).filter((file) => !file.path.includes('.small'));
 const imageBytes = async (image) =>
-  Buffer.from(await image.evaluate(async ({ src }) => new Uint8Array(await (await fetch(src)).arrayBuffer()).toBase64()), 'base64');
+  Buffer.from(
+    await image.evaluate(async ({ src }) => new Uint8Array(await (await fetch(src)).arrayBuffer()).toBase64()),
+    'base64',
+  );
 
 test('each of the eight orientations is upright in the thumbnail, the PDF and the upload', async ({ page, tabs }) => {
   const sheet = new PhotoSheet(page);
   await sheet.addFromLibrary(await Promise.all(ORIENTATIONS.map(async (each) => asUpload(await orientedPhoto(each)))));
-  const upright = (width: number, height: number) => ORIENTATIONS.map(() => ({ format: 'jpeg', width, height, hasExif: false, quarters: UPRIGHT }));
+  const upright = (width: number, height: number) =>
+    ORIENTATIONS.map(() => ({ format: 'jpeg', width, height, hasExif: false, quarters: UPRIGHT }));
   await expect(sheet.thumbnails.locator('img')).toHaveCount(8);
   const thumbnails = await Promise.all((await sheet.thumbnails.locator('img').all()).map(imageBytes));
   expect(await Promise.all(thumbnails.map(describeImage))).toEqual(upright(600, 400));
@@ -35,7 +39,9 @@ test('each of the eight orientations is upright in the thumbnail, the PDF and th
   const review = new ReviewPage(page);
   const preview = await review.previewPdf();
   const embedded = [...(await preview.html()).matchAll(/data:image\/jpeg;base64,([^"]+)/g)];
-  expect(await Promise.all(embedded.map(([, data]) => describeImage(Buffer.from(data, 'base64'))))).toEqual(upright(600, 400));
+  expect(await Promise.all(embedded.map(([, data]) => describeImage(Buffer.from(data, 'base64'))))).toEqual(
+    upright(600, 400),
+  );
   await preview.back();
 
   // Chromium doesn't show a test the files in a request, so they are read as the page sends them.
@@ -43,7 +49,8 @@ test('each of the eight orientations is upright in the thumbnail, the PDF and th
     const send = window.fetch;
     window.uploads = [];
     window.fetch = (url, init) => {
-      if (init?.body instanceof FormData) window.uploads.push({ src: URL.createObjectURL([...init.body.values()].find((part) => part instanceof Blob)) });
+      if (init?.body instanceof FormData)
+        window.uploads.push({ src: URL.createObjectURL([...init.body.values()].find((part) => part instanceof Blob)) });
       return send(url, init);
     };
   });
@@ -76,14 +83,23 @@ test('the viewer swipes, pinches, double-taps and has buttons for the same', asy
   await sheet.caption(2).fill('Cracked hinge');
   await sheet.thumbnails.first().click();
   const { viewer } = sheet;
-  const width = () => viewer.getByRole('img', { name: /^Full-size/ }).last().boundingBox().then((box) => Math.round(box.width));
+  const width = () =>
+    viewer
+      .getByRole('img', { name: /^Full-size/ })
+      .last()
+      .boundingBox()
+      .then((box) => Math.round(box.width));
   const touch = await context.newCDPSession(page);
   let timestamp = Date.now() / 1000;
   /** Each step holds the x of every finger. Events carry their own times, so a slow machine changes no gesture. */
   const gesture = async (...steps: number[][]) => {
     for (const [index, fingers] of [...steps, []].entries()) {
       const type = index === 0 ? 'touchStart' : fingers.length > 0 ? 'touchMove' : 'touchEnd';
-      await touch.send('Input.dispatchTouchEvent', { type, timestamp: (timestamp += 0.02), touchPoints: fingers.map((x) => ({ x, y: 400 })) });
+      await touch.send('Input.dispatchTouchEvent', {
+        type,
+        timestamp: (timestamp += 0.02),
+        touchPoints: fingers.map((x) => ({ x, y: 400 })),
+      });
     }
   };
 
@@ -108,7 +124,9 @@ test('the viewer swipes, pinches, double-taps and has buttons for the same', asy
 test('the sample photos come out upright, within 2,048 px and without GPS tags', async ({ page }) => {
   test.skip(!process.env.SAMPLES_DIR, 'SAMPLES_DIR is not set.');
   const folder = path.join(process.env.SAMPLES_DIR, 'photos');
-  const samples = readdirSync(folder).filter((name) => name.endsWith('.jpg')).map((name) => path.join(folder, name));
+  const samples = readdirSync(folder)
+    .filter((name) => name.endsWith('.jpg'))
+    .map((name) => path.join(folder, name));
   const sheet = new PhotoSheet(page);
   const seen = new Set<string>();
   const sketch = (image) => image.resize(16, 16, { fit: 'fill' }).greyscale().raw().toBuffer();
@@ -121,7 +139,11 @@ test('the sample photos come out upright, within 2,048 px and without GPS tags',
     const { autoOrient: original } = await sharp(sample).metadata();
     const { width, height, exif, xmp } = await sharp(stored.content).metadata();
     const scale = Math.min(1, 2048 / Math.max(original.width, original.height));
-    expect({ sample, width, height, exif, xmp }).toEqual({ sample, width: Math.round(original.width * scale), height: Math.round(original.height * scale) });
+    expect({ sample, width, height, exif, xmp }).toEqual({
+      sample,
+      width: Math.round(original.width * scale),
+      height: Math.round(original.height * scale),
+    });
     const [expected, actual] = [await sketch(sharp(sample).autoOrient()), await sketch(sharp(stored.content))];
     const meanDifference = expected.reduce((sum, grey, at) => sum + Math.abs(grey - actual[at]), 0) / expected.length;
     expect(meanDifference, sample).toBeLessThan(4);

@@ -22,30 +22,32 @@ export function PhotoRow({ photo, index, onView }: { photo: LocalPhoto; index: n
   const [caption, setCaption] = useState(() => latestCaption(workspace, photo));
   const missing = useFileUri(photo.localUri) === null;
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center gap-[12px]">
       <Thumbnail photo={photo} index={index} size={ROW_THUMBNAIL} onPress={onView} />
-      <TextField
-        label={`Caption for photo ${index + 1}`}
-        hideLabel
-        error={missing ? `${MISSING_FILE} Delete it and add it again.` : undefined}
-        placeholder="Add a caption"
-        limit={LIMITS.captionLength}
-        returnKeyType="done"
-        value={caption}
-        onChangeText={(text) => {
-          setCaption(text);
-          typeCaption(workspace, photo, text);
-        }}
-        className="ml-[12px] flex-1"
-      />
-      <IconButton
-        icon={Trash}
-        tone="danger"
-        size={20}
-        label={`Delete photo ${index + 1}`}
-        onPress={() => deletePhoto(photo)}
-        className="-mr-[12px]"
-      />
+      <View className="shrink grow basis-44 flex-row items-center">
+        <TextField
+          label={`Caption for photo ${index + 1}`}
+          hideLabel
+          error={missing ? `${MISSING_FILE} Delete it and add it again.` : undefined}
+          placeholder="Add a caption"
+          limit={LIMITS.captionLength}
+          returnKeyType="done"
+          value={caption}
+          onChangeText={(text) => {
+            setCaption(text);
+            typeCaption(workspace, photo, text);
+          }}
+          className="flex-1"
+        />
+        <IconButton
+          icon={Trash}
+          tone="danger"
+          size={20}
+          label={`Delete photo ${index + 1}`}
+          onPress={() => deletePhoto(photo)}
+          className="-mr-[12px]"
+        />
+      </View>
     </View>
   );
 }

@@ -11,16 +11,23 @@ jest.setTimeout(180_000);
 
 let app: Awaited<ReturnType<typeof launchApp>>;
 
+function loadApp() {
+  jest.requireActual('@/index');
+  return jest.requireActual('@/app/App').App;
+}
+
 const button = (name: string | RegExp) => app.screen.findByRole('button', { name });
 const press = async (name: string | RegExp) => app.user.press(await button(name));
 const card = async (id: string) => app.within(await app.screen.findByTestId(`question-${id}`));
-const openSheet = async (id: string) => app.user.press((await card(id)).getByRole('button', { name: /^Photo( · \d+)?$/ }));
-const expectPhotos = async (id: string, count: number) => (await card(id)).findByRole('button', { name: `Photo · ${count}` });
+const openSheet = async (id: string) =>
+  app.user.press((await card(id)).getByRole('button', { name: /^Photo( · \d+)?$/ }));
+const expectPhotos = async (id: string, count: number) =>
+  (await card(id)).findByRole('button', { name: `Photo · ${count}` });
 const photoFiles = () => phone.filesIn(phone.documents()).filter((file) => /photos\/[^.]+\.jpg$/.test(file));
 const smallPhoto = async () => addToLibrary('photo.jpg', await orientedPhoto(6, 900, 600));
 
 async function reopenApp() {
-  app = await launchApp();
+  app = await launchApp(loadApp);
   await app.user.press(await app.screen.findByTestId(`audit-${auditId()}`));
 }
 
@@ -39,7 +46,7 @@ beforeEach(async () => {
   writeFileSync(file, JSON.stringify(organisationWith(template([question('4', 'text'), question('5', 'text')]))));
   await startServer(file);
   phone.camera.scene = await smallPhoto();
-  app = await launchApp();
+  app = await launchApp(loadApp);
   app.fireEvent.changeText(await app.screen.findByLabelText('Organisation code'), SIGN_IN.orgCode);
   app.fireEvent.changeText(app.screen.getByLabelText('E-mail'), SIGN_IN.email);
   app.fireEvent.changeText(app.screen.getByLabelText('Password'), SIGN_IN.password);
@@ -61,11 +68,16 @@ test('three photos outlive an emptied cache and a moved document folder, and the
   await expectPhotos('4', 3);
   await app.waitFor(() => {
     const shown = app.screen.UNSAFE_getAllByType(jest.requireActual('expo-image').Image);
-    expect(shown.map(({ props }) => props.source.uri)).toEqual(Array(3).fill(expect.stringContaining('container-updated')));
+    expect(shown.map(({ props }) => props.source.uri)).toEqual(
+      Array(3).fill(expect.stringContaining('container-updated')),
+    );
   });
   expect(app.screen.queryByText('Missing')).toBeNull();
   for (const file of photoFiles()) {
-    expect(await describeImage(path.join(phone.documents(), file))).toMatchObject({ hasExif: false, quarters: UPRIGHT });
+    expect(await describeImage(path.join(phone.documents(), file))).toMatchObject({
+      hasExif: false,
+      quarters: UPRIGHT,
+    });
   }
 
   await press('Complete');
@@ -136,7 +148,7 @@ test('low storage is warned of before a capture and at launch, and a missing fil
   await button('Delete photo 1');
 
   rmSync(path.join(phone.documents(), photoFiles()[0]));
-  app = await launchApp();
+  app = await launchApp(loadApp);
   await app.screen.findByText(/Storage is low: 199 MB free/);
   await app.user.press(await app.screen.findByTestId(`audit-${auditId()}`));
   await press('View photo 1, file missing');
@@ -149,7 +161,9 @@ test('low storage is warned of before a capture and at launch, and a missing fil
 test('photos that meet a full disk show as Not saved, and can be discarded or saved later', async () => {
   await openSheet('4');
   // The disk fills as the first photo starts to decode.
-  Object.defineProperty(phone.images, 'mostDecodingAtOnce', { set: jest.fn().mockImplementationOnce(() => (phone.disk.full = true)) });
+  Object.defineProperty(phone.images, 'mostDecodingAtOnce', {
+    set: jest.fn().mockImplementationOnce(() => (phone.disk.full = true)),
+  });
   await pick([phone.camera.scene, phone.camera.scene]);
   await press('Discard photo 2');
   await press('Discard photo');

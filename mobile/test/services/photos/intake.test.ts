@@ -155,7 +155,9 @@ describe('a full disk', () => {
   test('leaves no retry for an audit that is locked, and says so', async () => {
     const { device, workspace, incoming } = await withUnsavedPhoto();
     device.disk.full = false;
-    await workspace.store.write((scope) => lockAudit(scope, ASSIGNED_ID, { score: 1, maxScore: 1, answered: 1, visible: 3 }));
+    await workspace.store.write((scope) =>
+      lockAudit(scope, ASSIGNED_ID, { score: 1, maxScore: 1, answered: 1, visible: 3 }),
+    );
     await device.wait(MINUTE);
     expect(incoming()).toEqual([]);
     expect(workspace.photos.takeSetbacks()).toEqual(['locked']);
@@ -206,7 +208,8 @@ describe('after a kill', () => {
     const { auditor, device, shots, files } = await start();
     await auditor.addPhoto(ASSIGNED_ID);
     const folder = `accounts/${device.workspace.store.account}`;
-    for (const stray of ['photos/stray.jpg', 'originals/stray']) device.disk.documents.set(`${folder}/${stray}`, Buffer.from('x'));
+    for (const stray of ['photos/stray.jpg', 'originals/stray'])
+      device.disk.documents.set(`${folder}/${stray}`, Buffer.from('x'));
     const uris = await shots(3);
     const { photos } = device.workspace;
     await Promise.all([photos.start(), photos.add(TARGET, uris), photos.start()]);
