@@ -77,6 +77,22 @@ test('shots and picks stop at 20, and one message says what was left out', async
   await expect.poll(async () => (await storedPhotoFiles(page)).length).toBe(38);
 });
 
+test('a photo that meets the browser’s storage limit shows as Not saved until there is room', async ({
+  page,
+  context,
+}) => {
+  const sheet = new PhotoSheet(page);
+  const browser = await context.newCDPSession(page);
+  const { origin } = new URL(page.url());
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await sheet.choose([asUpload(await orientedPhoto(1))]);
+  await expect(sheet.dialog.getByRole('img', { name: 'Photo not saved' })).toBeVisible();
+  await expect(page.getByTestId('save-state')).toHaveText('Not saved');
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  await expect(sheet.thumbnails).toHaveCount(1);
+  await expect(page.getByTestId('save-state')).toHaveText('Saved');
+});
+
 test('the viewer swipes, pinches, double-taps and has buttons for the same', async ({ page, context }) => {
   const sheet = new PhotoSheet(page);
   await sheet.addFromLibrary(2);

@@ -1,12 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
 import { useConfirm } from '@/components/context/ConfirmContext';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/hooks/useSession';
 import type { IncomingPhoto } from '@/services/photos/photoIntake';
 
+import { BinButton } from './BinButton';
 import { ROW_THUMBNAIL } from './PhotoRow';
 import { IncomingThumbnail } from './Thumbnail';
 
@@ -28,16 +27,7 @@ export function IncomingRow({ photo, index }: { photo: IncomingPhoto; index: num
       <Text variant="small" tone={photo.failed ? 'danger' : 'muted'} className="ml-[12px] flex-1">
         {photo.failed ? 'This photo is waiting to be saved.' : 'Adding photo…'}
       </Text>
-      {photo.failed && (
-        <IconButton
-          icon={Trash}
-          tone="danger"
-          size={20}
-          label={`Discard photo ${index + 1}`}
-          onPress={discard}
-          className="-mr-[12px]"
-        />
-      )}
+      {photo.failed && <BinButton label={`Discard photo ${index + 1}`} onPress={discard} />}
     </View>
   );
 }

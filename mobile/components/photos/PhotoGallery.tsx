@@ -1,11 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { LocalPhoto } from '@/services/store/photos';
 
+import { BinButton } from './BinButton';
 import { PhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';
 import { useDeletePhoto } from './useDeletePhoto';
@@ -23,15 +22,7 @@ export function PhotoGallery({ photos, deletable }: { photos: LocalPhoto[]; dele
           <Text variant="small" tone={photo.caption.trim() ? 'default' : 'faint'} className="flex-1">
             {photo.caption.trim() || 'No caption'}
           </Text>
-          {deletable && (
-            <IconButton
-              icon={Trash}
-              tone="danger"
-              size={20}
-              label={`Delete photo ${index + 1}`}
-              onPress={() => deletePhoto(photo)}
-            />
-          )}
+          {deletable && <BinButton label={`Delete photo ${index + 1}`} onPress={() => deletePhoto(photo)} />}
         </View>
       ))}
       <PhotoViewer photos={photos} photoId={viewedId} onView={view} />

@@ -1,15 +1,14 @@
 import { LIMITS } from '@site-audit/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { useFileUri } from '@/hooks/useFileUri';
 import { useWorkspace } from '@/hooks/useSession';
 import { latestCaption, typeCaption } from '@/services/photos/photoCommands';
 import type { LocalPhoto } from '@/services/store/photos';
 
+import { BinButton } from './BinButton';
 import { Thumbnail } from './Thumbnail';
 import { useDeletePhoto } from './useDeletePhoto';
 import { MISSING_FILE } from './wording';
@@ -39,14 +38,7 @@ export function PhotoRow({ photo, index, onView }: { photo: LocalPhoto; index: n
           }}
           className="flex-1"
         />
-        <IconButton
-          icon={Trash}
-          tone="danger"
-          size={20}
-          label={`Delete photo ${index + 1}`}
-          onPress={() => deletePhoto(photo)}
-          className="-mr-[12px]"
-        />
+        <BinButton label={`Delete photo ${index + 1}`} onPress={() => deletePhoto(photo)} />
       </View>
     </View>
   );
