@@ -25,8 +25,11 @@ export async function startKillableBrowser(profile: string) {
   const kill = async () => {
     if (!killed) process.kill(-child.pid, 'SIGKILL');
     killed = true;
+    process.off('exit', kill);
     await ended;
   };
+  // Being detached, it would outlive a test that is cut short.
+  process.on('exit', kill);
   const address = await new Promise<string>((resolve, reject) => {
     let output = '';
     child.stderr.on('data', (text) => {
