@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { isEditable } from '@site-audit/core';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { Content } from '@/components/ui/Screen';
@@ -27,6 +28,12 @@ export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
   const state = useStore(editor.state);
   const rows = reviewRows(outlineAudit(editor.sheet, state, attachments));
   const { id: auditId, status } = audit;
+
+  // What Mark ready leads to is said at the top, and the auditor has often read down to the end.
+  const locked = !isEditable(status);
+  useEffect(() => {
+    if (locked) list.current?.scrollToTop();
+  }, [locked]);
 
   const showSection = (section: OutlinedSection) => {
     const key = sectionKey(section);

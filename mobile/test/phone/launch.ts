@@ -40,7 +40,7 @@ function loadEntryFile() {
   const { AppRegistry } = jest.requireActual('react-native');
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('@/index');
-  const [, provideRoot] = register.mock.calls.find(([name]) => name === 'main');
+  const [, provideRoot] = register.mock.calls.findLast(([name]) => name === 'main');
   return provideRoot();
 }
 
