@@ -22,6 +22,7 @@ import { draftTitle, UNSAVED_CHANGES } from './wording';
 export function ActionDetails({ action, status }: { action: LocalAction; status: AuditStatus }) {
   const open = useOpenAction();
   const remove = useDeleteAction();
+  const discard = useDiscardDraft();
   const { title, description, priority, refused } = action;
   const canEdit = refused || isEditable(status);
   return (
@@ -29,7 +30,6 @@ export function ActionDetails({ action, status }: { action: LocalAction; status:
       <View className="flex-row flex-wrap items-center gap-2">
         <Badge label={PRIORITY_LABELS[priority]} tone={PRIORITY_TONES[priority]} />
         <Badge label={`Due ${formatDay(action.dueDate)}`} icon={Calendar} className="bg-surface" />
-        {action.hasDraft && <Badge label={UNSAVED_CHANGES} tone="warning" icon={Pencil} />}
       </View>
       <Wording title={title} description={description} />
       <IconLine icon={User} text={action.assigneeName} />
@@ -37,6 +37,15 @@ export function ActionDetails({ action, status }: { action: LocalAction; status:
         <Banner tone="danger" title="The server refused this action" message={action.syncError ?? ''} />
       ) : (
         <EmailState action={action} />
+      )}
+      {action.hasDraft && (
+        <Banner
+          tone="warning"
+          icon={Pencil}
+          title={UNSAVED_CHANGES}
+          message="They are not part of the report."
+          action={{ label: 'Discard changes', onPress: () => discard({ ...action, isEdit: true }) }}
+        />
       )}
       {(canEdit || isDeletable(status)) && (
         <View className="flex-row flex-wrap gap-2">

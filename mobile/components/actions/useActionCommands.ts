@@ -1,9 +1,12 @@
+import { deletionWarning } from '@/components/audits/wording';
 import { useConfirm } from '@/components/context/ConfirmContext';
 import { useCommand } from '@/components/context/useCommand';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useWorkspace } from '@/hooks/useSession';
 import { deleteAction, discardDraft } from '@/services/editing/actionCommands';
 import type { StoredDraft } from '@/services/store/actionDrafts';
 import type { ActionKey, LocalAction } from '@/services/store/actions';
+import { readAudit } from '@/services/store/auditQueries';
 
 export function useOpenAction() {
   const navigation = useAppNavigation();
@@ -14,11 +17,15 @@ export function useOpenAction() {
 export function useDeleteAction() {
   const confirm = useConfirm();
   const run = useCommand();
+  const { store } = useWorkspace();
   return async (action: LocalAction): Promise<boolean> => {
     const verb = action.refused ? 'Discard' : 'Delete';
+    const warning = action.refused
+      ? ''
+      : deletionWarning(await store.read((scope) => readAudit(scope, action.auditId)));
     const confirmed = await confirm({
       title: `${verb} this action?`,
-      message: `“${action.title}” will be removed from the report. This can’t be undone.`,
+      message: `“${action.title}” will be removed from the report. This can’t be undone. ${warning}`.trim(),
       confirmLabel: verb,
       destructive: true,
     });

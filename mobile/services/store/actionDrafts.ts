@@ -9,6 +9,8 @@ export interface ActionDraft {
   id: string;
   auditId: string;
   fields: ActionFields;
+  /** The due date, if it was not in the past when it was chosen. It is not held against today again. */
+  acceptedDueDate?: string | null;
 }
 
 export interface StoredDraft extends ActionDraft {
@@ -17,23 +19,23 @@ export interface StoredDraft extends ActionDraft {
 }
 
 export async function listDrafts({ all, account }: Scope, auditId: string): Promise<StoredDraft[]> {
-  const rows = await all<{ id: string; fields: string; isEdit: number }>(sql`
-    SELECT id, fields, EXISTS (SELECT 1 FROM actions WHERE actions.id = actionDrafts.id) AS isEdit
+  const rows = await all<{ id: string; fields: string; acceptedDueDate: string | null; isEdit: number }>(sql`
+    SELECT id, fields, acceptedDueDate, EXISTS (SELECT 1 FROM actions WHERE actions.id = actionDrafts.id) AS isEdit
     FROM actionDrafts WHERE account = ${account} AND auditId = ${auditId} ORDER BY rowid`);
-  return rows.map(({ id, fields, isEdit }) => ({
-    id,
+  return rows.map((row) => ({
+    ...row,
     auditId,
-    fields: JSON.parse(fields) as ActionFields,
-    isEdit: Boolean(isEdit),
+    fields: JSON.parse(row.fields) as ActionFields,
+    isEdit: Boolean(row.isEdit),
   }));
 }
 
-export async function putDraft(scope: Scope, { id, auditId, fields }: ActionDraft): Promise<void> {
+export async function putDraft(scope: Scope, { id, auditId, fields, acceptedDueDate }: ActionDraft): Promise<void> {
   await startAudit(scope, auditId);
   await scope.run(sql`
-    INSERT INTO actionDrafts (id, account, auditId, fields)
-    VALUES (${id}, ${scope.account}, ${auditId}, ${JSON.stringify(fields)})
-    ON CONFLICT DO UPDATE SET fields = excluded.fields`);
+    INSERT INTO actionDrafts (id, account, auditId, fields, acceptedDueDate)
+    VALUES (${id}, ${scope.account}, ${auditId}, ${JSON.stringify(fields)}, ${acceptedDueDate})
+    ON CONFLICT DO UPDATE SET fields = excluded.fields, acceptedDueDate = excluded.acceptedDueDate`);
 }
 
 export async function deleteDraft({ run, account }: Scope, id: string): Promise<void> {

@@ -126,6 +126,7 @@ const MIGRATIONS = [
     account INTEGER NOT NULL,
     auditId TEXT NOT NULL,
     fields TEXT NOT NULL,
+    acceptedDueDate TEXT,
     ${BELONGS_TO_AUDIT}
   );
   CREATE INDEX actionDraftsByAudit ON actionDrafts (account, auditId);

@@ -1,0 +1,42 @@
+import { LIMITS } from '@site-audit/core';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { TextField } from '@/components/ui/TextField';
+import type { ActionFormControl } from '@/hooks/useActionForm';
+
+/** A `suggested` title is selected on the first focus, so that typing replaces it. */
+export function TitleField({ form, suggested }: { form: ActionFormControl; suggested: boolean }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'title' });
+  const [visited, setVisited] = useState(false);
+  return (
+    <TextField
+      required
+      label="Title"
+      placeholder="What needs doing?"
+      limit={LIMITS.actionTitleLength}
+      counter="always"
+      returnKeyType="done"
+      selectTextOnFocus={suggested && !visited}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+      onBlur={() => setVisited(true)}
+    />
+  );
+}
+
+export function DescriptionField({ form }: { form: ActionFormControl }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'description' });
+  return (
+    <TextField
+      multiline
+      label="Description"
+      placeholder="What you found, and where"
+      limit={LIMITS.actionDescriptionLength}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+    />
+  );
+}
