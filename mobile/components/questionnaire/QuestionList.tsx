@@ -39,7 +39,7 @@ export function QuestionList({ attachments }: { attachments: AuditAttachments | 
   }
   return (
     <FlashList
-      ref={guide.attach}
+      ref={(list) => guide.attach(list)}
       testID="questions"
       data={rows}
       keyExtractor={rowKey}

@@ -22,7 +22,16 @@ export function SectionTabs({ rail }: { rail?: boolean }) {
   const [loaded, setLoaded] = useState(false);
 
   useEffect(() => {
-    if (loaded) void list.current?.scrollToIndex({ index: current, viewPosition: 0.5 });
+    if (!loaded) return;
+    let wanted = true;
+    const centre = async () => {
+      if (wanted) await list.current?.scrollToIndex({ index: current, viewPosition: 0.5 });
+    };
+    // Twice, because a far tab is first aimed at by estimated sizes.
+    void centre().then(centre);
+    return () => {
+      wanted = false;
+    };
   }, [loaded, current]);
 
   const Tab = rail ? SectionRailRow : SectionChip;

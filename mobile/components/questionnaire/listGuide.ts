@@ -38,9 +38,9 @@ export class ListGuide {
     }));
   }
 
-  readonly attach = (list: FlashListRef<Row> | null): void => {
+  attach(list: FlashListRef<Row> | null): void {
     this.list = list;
-  };
+  }
 
   /** Brings a question to the top and marks it. With `focus`, its field takes the keyboard if it has one. */
   showQuestion(item: ChecklistItem, focus = false): void {
