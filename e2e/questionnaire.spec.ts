@@ -121,7 +121,7 @@ test('every jump lands exactly among 1,000 questions with 300 conditions', async
 
   await form.addAction('q777');
   await expect(form.list).toBeHidden();
-  await form.back();
+  await page.goBack();
   await expectAtTop(form, 'q777');
   expect(await form.list.getByTestId(/^question-/).count()).toBeLessThan(60);
 

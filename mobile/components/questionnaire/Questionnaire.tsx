@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Question } from '@site-audit/core';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
 
 import { PhotoSheet } from '@/components/photos/PhotoSheet';
 import { StorageWarning } from '@/components/photos/StorageWarning';
@@ -37,9 +38,20 @@ function nearestShown({ sheet, state }: AuditEditor, questionId: string | null |
   return visibleItems.find((item) => item.number >= number) ?? visibleItems.at(-1);
 }
 
+/**
+ * A browser gives a covered screen no size, and a list that measures its rows then loses its place. So there the lists
+ * are mounted anew on return, one render late, by when the guide knows of any question that was asked for.
+ */
+function useHasLayout(): boolean {
+  const isFocused = useIsFocused();
+  const wasFocused = useDeferredValue(isFocused);
+  return Platform.OS !== 'web' || (isFocused && wasFocused);
+}
+
 export function Questionnaire({ audit, editor, attachments, request }: QuestionnaireProps) {
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
+  const hasLayout = useHasLayout();
   const [photosOf, setPhotosOf] = useState<Question | null>(null);
   const [parts] = useState<QuestionnaireParts>(() => ({
     editor,
@@ -77,16 +89,18 @@ export function Questionnaire({ audit, editor, attachments, request }: Questionn
   return (
     <QuestionnaireContext value={parts}>
       <Screen ground="tint" top={top} bottom={<CompleteBar />}>
-        <View className="flex-1 flex-row">
-          {isTablet && <SectionTabs rail />}
-          <View className="flex-1">
-            <View className="border-b border-line bg-surface">
-              <Progress />
-              {!isTablet && <SectionTabs />}
+        {hasLayout && (
+          <View className="flex-1 flex-row">
+            {isTablet && <SectionTabs rail />}
+            <View className="flex-1">
+              <View className="border-b border-line bg-surface">
+                <Progress />
+                {!isTablet && <SectionTabs />}
+              </View>
+              <QuestionList attachments={attachments} />
             </View>
-            <QuestionList attachments={attachments} />
           </View>
-        </View>
+        )}
       </Screen>
       <PhotoSheet auditId={audit.id} question={photosOf} onClose={() => setPhotosOf(null)} />
     </QuestionnaireContext>

@@ -25,7 +25,7 @@ export function SectionTabs({ rail }: { rail?: boolean }) {
     if (!loaded) return;
     let wanted = true;
     const centre = async () => {
-      if (wanted) await list.current?.scrollToIndex({ index: current, viewPosition: 0.5 });
+      if (wanted) await list.current?.scrollToIndex({ index: current, viewPosition: 0.5, animated: false });
     };
     // Twice, because a far tab is first aimed at by estimated sizes.
     void centre().then(centre);

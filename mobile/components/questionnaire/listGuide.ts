@@ -45,7 +45,7 @@ export class ListGuide {
   /** Brings a question to the top and marks it. With `focus`, its field takes the keyboard if it has one. */
   showQuestion(item: ChecklistItem, focus = false): void {
     this.visited = item;
-    this.state.setState({ marked: item });
+    this.state.setState({ marked: item, place: item, sectionIndex: item.sectionIndex });
     this.jumpTo(item, item, focus && isTyped(item.question));
   }
 
@@ -88,7 +88,7 @@ export class ListGuide {
     if (!focus) Keyboard.dismiss();
     const jump = { row, focus };
     this.state.setState({ jump, place, sectionIndex: place.sectionIndex });
-    void this.list.scrollToIndex({ index }).then(() => {
+    void this.list.scrollToIndex({ index, animated: false }).then(() => {
       if (this.state.getState().jump === jump) this.endJump();
     });
   }
