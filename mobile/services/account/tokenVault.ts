@@ -17,7 +17,8 @@ interface Secret {
 const KEYS = ['refreshToken', 'token'] as const;
 type Secrets = Record<(typeof KEYS)[number], Secret | null>;
 
-const HOUR = 3_600_000;
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 
 /** Never fails: a keychain that won't answer must not stop a sign-out. */
 export async function eraseTokens(secrets: KeyValueStore): Promise<void> {
@@ -33,6 +34,8 @@ function isStale({ expiresAt, receivedAt }: Secret, now: number): boolean {
 export class TokenVault {
   private held: Secrets | null = null;
   private renewal: Promise<string> | null = null;
+  private renewalRequest: AbortController | null = null;
+  private renewedAt = -Infinity;
   private readonly keychain = new Mutex();
 
   constructor(
@@ -43,14 +46,17 @@ export class TokenVault {
   /** A token that is fit to send, renewed first if it is near or past its expiry. */
   async token(): Promise<string> {
     const held = await this.load();
-    if (held.token && !isStale(held.token, this.device.clock.now().getTime())) return held.token.value;
+    const now = this.device.clock.now().getTime();
+    // To a clock that is far ahead even a new token looks expired, and each request would renew it again.
+    const isJustRenewed = Math.abs(now - this.renewedAt) < 5 * MINUTE;
+    if (held.token && (isJustRenewed || !isStale(held.token, now))) return held.token.value;
     return (this.renewal ??= this.renew(held).finally(() => (this.renewal = null)));
   }
 
   async keep({ token, refreshToken, expiresAt }: SessionReply): Promise<void> {
     const stamp = { owner: this.owner, expiresAt, receivedAt: this.device.clock.now().getTime() };
     const held = { token: { ...stamp, value: token }, refreshToken: { ...stamp, value: refreshToken } };
-    this.held = held;
+    this.replace(held);
     await this.keychain.runExclusive(() =>
       Promise.allSettled(KEYS.map((key) => this.device.secrets.set(key, JSON.stringify(held[key])))),
     );
@@ -58,10 +64,16 @@ export class TokenVault {
 
   async drop(): Promise<void> {
     const token = (await this.load().catch(() => null))?.token;
-    this.held = { token: null, refreshToken: null };
+    this.replace({ token: null, refreshToken: null });
     await this.keychain.runExclusive(() => eraseTokens(this.device.secrets));
     // Signing out works with no connection; the server's copy then runs out by itself.
     if (token) logOut(this.device, token.value).catch(() => undefined);
+  }
+
+  /** A renewal still on its way is of no use now, and a sign-out mustn't wait for it. */
+  private replace(held: Secrets): void {
+    this.held = held;
+    this.renewalRequest?.abort();
   }
 
   private async load(): Promise<Secrets> {
@@ -81,7 +93,10 @@ export class TokenVault {
   private async renew(held: Secrets): Promise<string> {
     if (!held.refreshToken) throw new ApiError('unauthorised', 'Sign in again to sync.');
     try {
-      const reply = await renewSession(this.device, held.refreshToken.value);
+      this.renewalRequest = new AbortController();
+      const reply = await renewSession(this.device, held.refreshToken.value, this.renewalRequest.signal);
+      this.renewalRequest = null;
+      this.renewedAt = this.device.clock.now().getTime();
       if (this.held === held) await this.keep(reply);
     } catch (error) {
       // A refusal says nothing of the work being sent, so it must not be recorded against that work.

@@ -15,7 +15,7 @@ import {
 import type { Schema } from 'yup';
 
 import type { Device } from '../ports';
-import { unreachable } from './apiError';
+import { UnreachableError } from './apiError';
 import { readJson, send, type Call } from './http';
 
 /** A list's size isn't known beforehand. This much gives a first download three minutes on the slowest link. */
@@ -34,7 +34,7 @@ export function createApi(device: Device, getToken: () => Promise<string>) {
   /** Its call resolves to null when the server's copy still has the given tag. */
   function download<Body>(path: string, schema: Schema<Body>) {
     return (etag?: string | null) =>
-      authorised({ method: 'GET', path, etag, bytes: DOWNLOAD_BYTES }, async (response) =>
+      authorised({ method: 'GET', path, etag, replyBytes: DOWNLOAD_BYTES }, async (response) =>
         response.status === 304 ? null : { body: await readJson(response, schema), etag: response.headers.get('ETag') },
       );
   }
@@ -47,8 +47,8 @@ export function createApi(device: Device, getToken: () => Promise<string>) {
     getOrganisation: download('/organisation', organisationSchema),
 
     getLogo: () =>
-      authorised({ method: 'GET', path: '/organisation/logo', bytes: DOWNLOAD_BYTES }, async (response) => {
-        if (!response.headers.get('Content-Type')?.startsWith('image/')) throw unreachable();
+      authorised({ method: 'GET', path: '/organisation/logo', replyBytes: DOWNLOAD_BYTES }, async (response) => {
+        if (!response.headers.get('Content-Type')?.startsWith('image/')) throw new UnreachableError();
         return new Uint8Array(await response.arrayBuffer());
       }),
 

@@ -22,4 +22,9 @@ export function isFailure(error: unknown, failure: ApiFailure): error is ApiErro
   return error instanceof ApiError && error.failure === failure;
 }
 
-export const unreachable = () => new ApiError('transient', "Can't reach server. Check your connection.");
+/** Our server said nothing, so the fault may lie with this device's connection. */
+export class UnreachableError extends ApiError {
+  constructor(message = "Can't reach server. Check your connection.") {
+    super('transient', message);
+  }
+}

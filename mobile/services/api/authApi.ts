@@ -9,8 +9,8 @@ export function logIn(device: Device, credentials: Credentials): Promise<Session
   return send(device, { method: 'POST', path: '/auth/login', json: credentials }, readSession);
 }
 
-export function renewSession(device: Device, refreshToken: string): Promise<SessionReply> {
-  return send(device, { method: 'POST', path: '/auth/refresh', json: { refreshToken } }, readSession);
+export function renewSession(device: Device, refreshToken: string, signal: AbortSignal): Promise<SessionReply> {
+  return send(device, { method: 'POST', path: '/auth/refresh', json: { refreshToken }, signal }, readSession);
 }
 
 export function logOut(device: Device, token: string): Promise<void> {

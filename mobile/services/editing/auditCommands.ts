@@ -6,6 +6,7 @@ import { removePhotoFiles } from '../photos/photoFiles';
 import { deleteAuditRows, lockAudit, planAudits, readDeletableAudit, unlockAudit } from '../store/auditChanges';
 import { listAudits, readAudit, type LocalAudit } from '../store/auditQueries';
 import { listPhotos, type LocalPhoto } from '../store/photos';
+import { restoreOriginal } from '../store/replacement';
 import type { Scope } from '../store/store';
 import type { TemplateVersion } from '../store/templates';
 import { readAnswerSheet } from './openAudits';
@@ -56,7 +57,11 @@ async function deleteWithPhotos(
 
 export async function deleteAudit(workspace: Workspace, auditId: string): Promise<void> {
   await workspace.photos.flush(auditId);
-  await deleteWithPhotos(workspace, async (scope) => [await readDeletableAudit(scope, auditId)]);
+  await deleteWithPhotos(workspace, async (scope) => {
+    const audit = await readDeletableAudit(scope, auditId);
+    await restoreOriginal(scope, audit);
+    return [audit];
+  });
 }
 
 /** Nothing of it is queued, and no e-mail warning would vanish with it. */

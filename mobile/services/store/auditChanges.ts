@@ -75,12 +75,6 @@ export function unlockAudit(scope: Scope, auditId: string): Promise<boolean> {
   return changeStatus(scope, auditId, 'reopen', sql`readyAt = NULL`);
 }
 
-/** The original leaves the queue for good, and stays on the device until the auditor deletes it. */
-export async function replaceAudit(scope: Scope, auditId: string, copyId: string): Promise<void> {
-  await updateAudit(scope, auditId, sql`replacedBy = ${copyId}`);
-  await scope.run(sql`DELETE FROM syncItems WHERE account = ${scope.account} AND auditId = ${auditId}`);
-}
-
 export async function saveLastQuestion(scope: Scope, auditId: string, questionId: string): Promise<void> {
   await updateAudit(scope, auditId, sql`lastQuestionId = ${questionId}`);
 }

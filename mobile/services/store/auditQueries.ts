@@ -39,7 +39,7 @@ async function selectAudits({ all, account }: Scope, filter: Sql): Promise<Local
   const rows = await all<Row<LocalAudit>>(sql`
     SELECT audits.*, IFNULL(templates.name, 'Unknown checklist') AS templateName,
       CASE WHEN templates.id IS NULL THEN ${MISSING_TEMPLATE}
-        WHEN templates.retired AND status = 'not_started' THEN ${RETIRED_TEMPLATE}
+        WHEN templates.retired AND status = 'not_started' AND origin <> 'device' THEN ${RETIRED_TEMPLATE}
         ELSE templates.problem END AS problem,
       (SELECT COUNT(*) FROM syncItems WHERE account = audits.account AND auditId = audits.id
         AND kind = 'action') AS unsentActions,

@@ -1,10 +1,10 @@
 import { hasAttemptsLeft, nextTryAfter, type ActionReply, type AuditReply } from '@site-audit/core';
 
 import { recordSyncTime } from './accounts';
-import { recordNotifyState, updateAction } from './actions';
+import { findAction, recordNotifyState, updateAction, type ActionKey } from './actions';
 import { changeStatus, updateAudit } from './auditChanges';
 import { listPhotos, setUpload } from './photos';
-import { dequeue, enqueue, resetItems, setItemState, type QueueItem } from './queue';
+import { dequeue, enqueue, listQueue, resetItems, setItemState, type QueueItem } from './queue';
 import { sql } from './sql';
 import type { Scope } from './store';
 
@@ -65,6 +65,20 @@ export async function recordSetback(scope: Scope, item: QueueItem, { kind, reaso
   });
   if (item.kind === 'photo') await setUpload(scope, item.refId, { uploadState: 'failed', remoteKey: null });
   if (item.kind === 'action' && kind === 'refused') await updateAction(scope, item.refId, sql`refused = 1`);
+}
+
+/** Takes back the attempt made on `item`, which is its state before that. Does nothing if it has moved on since. */
+export async function excuseAttempt(scope: Scope, item: QueueItem, reason: string): Promise<void> {
+  const current = (await listQueue(scope, item.auditId)).find(({ id }) => id === item.id);
+  if (current?.attempts !== item.attempts + 1) return;
+  await setItemState(scope, item.id, { ...item, nextTryAt: scope.now.toISOString() });
+  await updateAudit(scope, item.auditId, sql`syncError = ${reason}`, sql`syncError = ${current.lastError}`);
+}
+
+export async function prepareResend(scope: Scope, { id, auditId }: ActionKey): Promise<void> {
+  if (!(await findAction(scope, id))) return;
+  await updateAction(scope, id, sql`refused = 0`);
+  await enqueue(scope, auditId, 'action', id);
 }
 
 /** A refused action locks again, since it is about to be on its way. */

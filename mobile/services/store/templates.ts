@@ -53,6 +53,11 @@ export async function saveTemplates({ run, account }: Scope, templates: ListedTe
   }
 }
 
+/** A newer app may be able to use it, so it is worth downloading and checking again. */
+export async function holdsUnusableTemplate({ first, account }: Scope): Promise<boolean> {
+  return (await first(sql`SELECT 1 FROM templates WHERE account = ${account} AND listed AND problem NOTNULL`)) !== null;
+}
+
 export async function dropUnusedTemplates({ run, account }: Scope): Promise<void> {
   await run(sql`
     DELETE FROM templates WHERE account = ${account} AND NOT listed

@@ -92,7 +92,7 @@ export class AuditSender {
     const due = items.filter((item) => !item.needsRetry).sort((first, second) => first.attempts - second.attempts);
     await this.sendAll(due, async (item) => {
       const action = byId.get(item.refId);
-      if (!action) return;
+      if (!action) throw new Error(`The queue names action ${item.refId}, which is gone.`);
       const { auditId, questionId, title, description, priority, dueDate, assigneeId, status } = action;
       const submission = { auditId, questionId, title, description, priority, dueDate, assigneeId, status };
       const reply = await api.putAction(action.id, submission, signal);

@@ -5,11 +5,12 @@ import { recordRefreshTime } from '../store/accounts';
 import { reconcileAssignments } from '../store/assignments';
 import { readDownload, readEtags, saveDownload } from '../store/downloads';
 import type { Store, Topic } from '../store/store';
-import { dropUnusedTemplates, saveTemplates } from '../store/templates';
+import { dropUnusedTemplates, holdsUnusableTemplate, saveTemplates } from '../store/templates';
 
 /** Every reply is in and checked before one transaction replaces anything. */
 async function refreshLists(store: Store, api: Api, isInUse: (auditId: string) => boolean): Promise<void> {
   const etags = await store.read(readEtags);
+  if (await store.read(holdsUnusableTemplate)) etags.delete('templates');
   const [audits, templates, subjects, users, organisation] = await Promise.all([
     api.getAssignments(etags.get('audits')),
     api.getTemplates(etags.get('templates')),

@@ -1,11 +1,13 @@
+import { isEditable } from '@site-audit/core';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Settings } from '../account/settings';
 import { isFailure } from '../api/apiError';
 import { recordSyncTime } from '../store/accounts';
 import type { ActionKey } from '../store/actions';
-import { enqueue } from '../store/queue';
-import { prepareRetry } from '../store/syncOutcomes';
+import { listQueuedAudits } from '../store/auditQueries';
+import { prepareResend, prepareRetry } from '../store/syncOutcomes';
+import { LostRequests } from './lostRequests';
 import { RetryTimers } from './retryTimers';
 import { SyncPass, type SyncParts } from './syncPass';
 import { createSyncState, NOTHING_SENT } from './syncState';
@@ -16,14 +18,17 @@ const FAILED_PASS = 'failed pass';
 export class SyncEngine {
   readonly state = createSyncState();
   private readonly timers: RetryTimers;
+  private readonly lostRequests: LostRequests;
   private unsubscribers: (() => void)[] | null = null;
   private draining: Promise<void> | null = null;
   private pass: AbortController | null = null;
-  private requested: { all: boolean; auditIds: Set<string> } | null = null;
-  private readonly holds: string[] = [];
+  /** The urgent audits of the pass that is to come; null when none is asked for. */
+  private requested: Set<string> | null = null;
+  private holds: { auditId: string }[] = [];
 
   constructor(private readonly parts: SyncParts & { settings: Settings }) {
     this.timers = new RetryTimers(parts.device.clock, () => void this.run());
+    this.lostRequests = new LostRequests(parts.device.clock);
   }
 
   /** Called at launch and after every sign-in. */
@@ -34,7 +39,9 @@ export class SyncEngine {
       device.connection.subscribe(onChange),
       settings.state.subscribe(onChange),
       device.inFront.subscribe(() => {
+        this.lostRequests.noteDisturbance();
         this.readConditions();
+        // Not on leaving: sharing a PDF leaves the app, and the auditor may be back to tap Reopen.
         if (device.inFront.current()) void this.run();
       }),
     ];
@@ -51,30 +58,35 @@ export class SyncEngine {
     this.interrupt();
     await this.draining;
     this.timers.clearAll();
+    this.state.setState({ mobileDataOnce: [] });
   }
 
   /** Sends whatever is due. Resolves when the engine is idle, and never rejects: failures are kept on the queue. */
   run(): Promise<void> {
-    return this.request(() => undefined);
+    return this.request([]);
   }
 
   /** For the background task, whose time the system can end at any moment. */
   async runUntil(signal: AbortSignal): Promise<void> {
     const onExpiry = () => this.parts.device.inFront.current() || this.interrupt();
     signal.addEventListener('abort', onExpiry);
-    await this.run();
+    const running = this.run();
+    if (signal.aborted) onExpiry();
+    await running;
     signal.removeEventListener('abort', onExpiry);
   }
 
   /** Skips every wait, then refreshes the lists. It rejects when that refresh does. */
   async syncNow(refresh: () => Promise<void>): Promise<void> {
-    this.state.setState({ signInNeeded: false });
-    await this.request((wanted) => (wanted.all = true));
+    const { store } = this.parts;
+    // The tap is for what is ready now. An audit marked ready during a long sync keeps its chance to be reopened.
+    const ready = (await store.read(listQueuedAudits)).filter((audit) => !isEditable(audit.status));
+    await this.sendNow(ready.map((audit) => audit.id));
     const { connection, signInNeeded } = this.state.getState();
-    if (connection === 'offline' || signInNeeded) return;
+    if (connection === 'offline' || signInNeeded || !this.unsubscribers) return;
     try {
       await refresh();
-      await this.parts.store.write(recordSyncTime);
+      await store.write(recordSyncTime);
     } catch (error) {
       if (!isFailure(error, 'unauthorised')) throw error;
       this.promptSignIn();
@@ -83,26 +95,25 @@ export class SyncEngine {
 
   async retry(auditId: string): Promise<void> {
     await this.parts.store.write((scope) => prepareRetry(scope, auditId));
-    await this.sendNow(auditId);
+    await this.sendNow([auditId]);
   }
 
-  async resendEmail({ id, auditId }: ActionKey): Promise<void> {
-    await this.parts.store.write((scope) => enqueue(scope, auditId, 'action', id));
-    await this.sendNow(auditId);
+  async resendEmail(action: ActionKey): Promise<void> {
+    await this.parts.store.write((scope) => prepareResend(scope, action));
+    await this.sendNow([action.auditId]);
   }
 
   sendOnceOnMobileData(auditId: string): Promise<void> {
     this.state.setState(({ mobileDataOnce }) => ({ mobileDataOnce: [...mobileDataOnce, auditId] }));
-    return this.sendNow(auditId);
+    return this.sendNow([auditId]);
   }
 
   /** Keeps an audit from going by itself while its Review or PDF is on screen. Returns the release, which syncs. */
   hold(auditId: string): () => void {
-    this.holds.push(auditId);
-    this.readConditions();
+    const hold = { auditId };
+    this.setHolds([...this.holds, hold]);
     return () => {
-      this.holds.splice(this.holds.indexOf(auditId), 1);
-      this.readConditions();
+      this.setHolds(this.holds.filter((each) => each !== hold));
       void this.run();
     };
   }
@@ -115,9 +126,14 @@ export class SyncEngine {
     this.state.setState({ prompting: false });
   }
 
-  private sendNow(auditId: string): Promise<void> {
+  private sendNow(auditIds: string[]): Promise<void> {
     this.state.setState({ signInNeeded: false });
-    return this.request((wanted) => wanted.auditIds.add(auditId));
+    return this.request(auditIds);
+  }
+
+  private setHolds(holds: SyncEngine['holds']): void {
+    this.holds = holds;
+    this.readConditions();
   }
 
   private readConditions(): void {
@@ -125,7 +141,7 @@ export class SyncEngine {
     this.state.setState({
       connection: device.connection.current(),
       wifiOnlyPhotos: settings.state.getState().wifiOnlyPhotos,
-      onScreen: device.inFront.current() ? [...this.holds] : [],
+      onScreen: device.inFront.current() ? this.holds.map((hold) => hold.auditId) : [],
     });
   }
 
@@ -133,9 +149,11 @@ export class SyncEngine {
     const before = this.state.getState();
     this.readConditions();
     const { connection, wifiOnlyPhotos } = this.state.getState();
-    if (connection === before.connection && wifiOnlyPhotos === before.wifiOnlyPhotos) return;
-    // Requests in flight would hang until their timeout, or carry on over mobile data.
-    if (connection === 'offline' || (connection === 'cellular' && wifiOnlyPhotos)) this.pass?.abort();
+    const hasMoved = connection !== before.connection;
+    if (!hasMoved && wifiOnlyPhotos === before.wifiOnlyPhotos) return;
+    if (hasMoved) this.lostRequests.noteDisturbance();
+    // Requests in flight would hang on the old network until their timeout, or carry on over mobile data.
+    if (hasMoved || (connection === 'cellular' && wifiOnlyPhotos)) this.pass?.abort();
     void this.run();
   }
 
@@ -144,21 +162,23 @@ export class SyncEngine {
     this.pass?.abort();
   }
 
-  private request(add: (wanted: NonNullable<SyncEngine['requested']>) => void): Promise<void> {
+  private request(urgent: string[]): Promise<void> {
     if (!this.unsubscribers) return Promise.resolve();
-    add((this.requested ??= { all: false, auditIds: new Set() }));
-    return (this.draining ??= this.drain());
+    this.requested = new Set([...(this.requested ?? []), ...urgent]);
+    // Begun a moment later, so that a listener which asks for a run finds this one and starts no second.
+    return (this.draining ??= Promise.resolve().then(() => this.drain()));
   }
 
   private async drain(): Promise<void> {
-    const { state, timers, parts } = this;
+    const { state, timers, lostRequests, parts } = this;
+    // Once sending begins there is no Reopen to keep usable, and a hold would only stop the audit from resuming.
+    const onSending = (auditId: string) => this.setHolds(this.holds.filter((hold) => hold.auditId !== auditId));
     state.setState({ running: true });
     while (this.requested) {
-      const { all, auditIds } = this.requested;
+      const urgent = this.requested;
       this.requested = null;
       this.pass = new AbortController();
-      const isUrgent = (auditId: string) => all || auditIds.has(auditId);
-      await new SyncPass({ ...parts, state, timers, isUrgent, signal: this.pass.signal })
+      await new SyncPass({ ...parts, state, timers, lostRequests, urgent, onSending, signal: this.pass.signal })
         .run()
         // Only the device's storage can fail a whole pass, and then there is nowhere to record it.
         .catch(() => timers.isOver(FAILED_PASS, addMinutes(parts.device.clock.now(), 1)));

@@ -1,3 +1,4 @@
+import { isEditable } from '@site-audit/core';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { TokenVault } from '../account/tokenVault';
@@ -9,8 +10,9 @@ import { findAudit } from '../store/auditQueries';
 import { listQueue, type QueueItem } from '../store/queue';
 import { readQueuedAudits, type QueuedAudit } from '../store/queuedAudits';
 import type { Store } from '../store/store';
-import { beginSending, failAudit } from '../store/syncOutcomes';
+import { beginSending, excuseAttempt, failAudit } from '../store/syncOutcomes';
 import { AuditSender, INTERRUPTED } from './auditSender';
+import type { LostRequests } from './lostRequests';
 import type { RetryTimers } from './retryTimers';
 import { trackSending, type SyncState } from './syncState';
 import { mayUploadPhotos, waitOf } from './waiting';
@@ -25,49 +27,63 @@ export interface SyncParts {
 export interface PassContext extends SyncParts {
   state: StoreApi<SyncState>;
   timers: RetryTimers;
+  lostRequests: LostRequests;
   signal: AbortSignal;
-  /** Whether the auditor asked for this audit to go now, so that it skips its wait and goes even while on screen. */
-  isUrgent(auditId: string): boolean;
+  /** Audits that the auditor asked to go now. Each skips its wait once, and goes even while on screen. */
+  urgent: Set<string>;
+  onSending(auditId: string): void;
 }
 
-/** One walk through the queue. The engine runs one at a time. */
+/** Sends all that is due, one audit after another. The engine runs one pass at a time. */
 export class SyncPass {
   constructor(private readonly context: PassContext) {}
 
   async run(): Promise<void> {
-    const { store } = this.context;
-    await this.recoverInterrupted();
-    const [queue, failedEmails] = await store.read((scope) =>
-      Promise.all([readQueuedAudits(scope), listFailedEmails(scope)]),
-    );
-    for (const queued of queue) if (this.isDue(queued)) await this.send(queued.audit.id);
+    const { store, urgent } = this.context;
+    const failedEmails = await store.read(listFailedEmails);
+    // A wait can end while another audit is being sent, so the queue is read until nothing in it is due.
+    for (let due = await this.findDue(); due.length > 0; due = await this.findDue()) {
+      for (const { audit } of due) await this.send(audit.id);
+      urgent.clear();
+    }
     for (const action of failedEmails) if (!action.queued && !(await this.rereadEmail(action))) break;
-    // Asking starts the timer of each wait that this pass began.
-    if (queue.length > 0) for (const queued of await store.read(readQueuedAudits)) this.waitIsOver(queued, false);
   }
 
-  /** Nothing is in flight between passes, so an audit that says it is syncing was cut off. */
-  private async recoverInterrupted(): Promise<void> {
-    const { store } = this.context;
-    for (const { audit } of await store.read(readQueuedAudits)) {
-      if (audit.status !== 'syncing') continue;
+  private async findDue(): Promise<QueuedAudit[]> {
+    const { store, lostRequests } = this.context;
+    for (const item of lostRequests.takeExcused())
+      await store.write((scope) => excuseAttempt(scope, item, INTERRUPTED));
+    const queue = await store.read(readQueuedAudits);
+    // Nothing is in flight now, so an audit that says it is syncing was cut off.
+    for (const { audit } of queue.filter((each) => each.audit.status === 'syncing')) {
       await store.write((scope) => failAudit(scope, audit.id, { kind: 'interrupted', reason: INTERRUPTED }));
     }
+    this.dropSpentOverrides(queue);
+    return queue.filter((queued) => this.isDue(queued));
   }
 
+  /** Leave to use mobile data lasts through a bad signal, and ends when the audit has gone or is reopened. */
+  private dropSpentOverrides(queue: QueuedAudit[]): void {
+    const unsent = queue.filter(({ audit }) => !isEditable(audit.status) && audit.status !== 'synced');
+    const isUnsent = (auditId: string) => unsent.some(({ audit }) => audit.id === auditId);
+    const { state } = this.context;
+    const { mobileDataOnce } = state.getState();
+    if (!mobileDataOnce.every(isUnsent)) state.setState({ mobileDataOnce: mobileDataOnce.filter(isUnsent) });
+  }
+
+  /** Asking also starts the timer of a wait that has none yet. */
   private isDue(queued: QueuedAudit): boolean {
-    return !this.context.signal.aborted && this.waitIsOver(queued, this.context.isUrgent(queued.audit.id));
-  }
-
-  private waitIsOver(queued: QueuedAudit, urgent: boolean): boolean {
-    const { state, device, timers } = this.context;
+    const { state, device, timers, signal, urgent } = this.context;
+    if (signal.aborted) return false;
+    const { id } = queued.audit;
     const wait = waitOf(queued, state.getState(), device.clock.now());
-    if (wait?.reason === 'backoff') return urgent || timers.isOver(queued.audit.id, wait.until);
-    return !wait || (urgent && wait.reason === 'onScreen');
+    if (wait?.reason === 'backoff') return urgent.has(id) || timers.isOver(id, wait.until);
+    return !wait || (wait.reason === 'onScreen' && urgent.has(id));
   }
 
   private async send(auditId: string): Promise<void> {
-    const { store, api, device, state, tokens, timers, signal } = this.context;
+    const { store, api, device, state, tokens, timers, lostRequests, signal, onSending } = this.context;
+    if (this.interruption()) return;
     // Asked before the audit is taken, so that an ended session leaves it ready and Reopen usable.
     await tokens.token().catch((error: unknown) => this.pauseIfUnauthorised(error));
     // Earlier audits may have taken minutes, so the decision is made again, in the transaction that acts on it.
@@ -78,6 +94,7 @@ export class SyncPass {
     });
     if (!stage) return;
     timers.clear(auditId);
+    onSending(auditId);
     const sender = new AuditSender(
       {
         store,
@@ -85,16 +102,12 @@ export class SyncPass {
         signal,
         files: device.files,
         interruption: (item) => this.interruption(item),
-        track: (item, sending) => trackSending(state, item, sending),
+        track: (item, sending) => trackSending(state, item, () => lostRequests.watch(item, sending)),
         onError: (error) => this.pauseIfUnauthorised(error),
       },
       auditId,
     );
-    try {
-      if (stage === 'actions' || (await sender.sendReport())) await sender.sendActions();
-    } finally {
-      state.setState(({ mobileDataOnce }) => ({ mobileDataOnce: mobileDataOnce.filter((id) => id !== auditId) }));
-    }
+    if (stage === 'actions' || (await sender.sendReport())) await sender.sendActions();
   }
 
   /** Resolves to whether it is worth asking after the next one. */
