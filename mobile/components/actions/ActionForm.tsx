@@ -1,9 +1,7 @@
-import type { ActionFields } from '@site-audit/core';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useCommand } from '@/components/context/useCommand';
@@ -25,6 +23,7 @@ import { DueDateField } from './DueDateField';
 import { LinkedQuestion } from './LinkedQuestion';
 import { PriorityField } from './PriorityField';
 import { useDeleteAction, useDiscardDraft } from './useActionCommands';
+import { useErrorScroll } from './useErrorScroll';
 import { useLeaveGuard } from './useLeaveGuard';
 import { DescriptionField, TitleField } from './WordingFields';
 
@@ -38,8 +37,7 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
   const deleteAction = useDeleteAction();
   const discardDraft = useDiscardDraft();
   const { form, changed } = useActionForm(opened, assignees.users);
-  const scroller = useRef<ComponentRef<typeof FormScrollView>>(null);
-  const [rejected, setRejected] = useState<FieldErrors<ActionFields>>();
+  const { scroller, content, anchorOf, revealFirst } = useErrorScroll();
   const [finished, setFinished] = useState(false);
   const refused = Boolean(saved?.refused);
   const hasDraft = changed && !refused;
@@ -49,12 +47,6 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
   useEffect(() => {
     if (finished && navigation.isFocused()) navigation.goBack();
   }, [finished, navigation]);
-
-  // In an effect, so that the errors have taken their room. The wording opens the form, and the other two close it.
-  useEffect(() => {
-    if (rejected?.title || rejected?.description) scroller.current?.scrollTo({ y: 0 });
-    else if (rejected) scroller.current?.scrollToEnd();
-  }, [rejected]);
 
   const finishIf = async (succeeded: Promise<boolean>) => {
     if (await succeeded) setFinished(true);
@@ -68,7 +60,7 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
     (errors) => {
       signalError();
       Keyboard.dismiss();
-      setRejected({ ...errors });
+      revealFirst(errors);
     },
   );
 
@@ -94,44 +86,56 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
       }
     >
       <FormScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-        <Content className="gap-3 py-4">
-          {refused && <Banner tone="danger" title="The server refused this action" message={saved?.syncError ?? ''} />}
-          {draft && changed && (
-            <Banner
-              icon={Pencil}
-              message={saved ? 'These changes are not in the report until you save.' : 'Going on with your draft.'}
-            />
-          )}
-          <LinkedQuestion form={form} questions={questions} />
-          <TitleField form={form} suggested={!saved && !draft} />
-          <DescriptionField form={form} />
-          <PriorityField form={form} />
-          <DueDateField form={form} />
-          <AssigneeField
-            form={form}
-            assignees={assignees}
-            mailedWhen={refused ? 'at the next sync' : 'when this report syncs'}
-          />
-          <View className="flex-row flex-wrap gap-2">
-            {hasDraft && (
-              <Button
-                compact
-                variant="secondary"
-                label={saved ? 'Discard changes' : 'Discard draft'}
-                onPress={() => finishIf(discardDraft({ ...key, isEdit: saved !== null }))}
+        <View ref={content} collapsable={false}>
+          <Content className="gap-3 py-4">
+            {refused && (
+              <Banner tone="danger" title="The server refused this action" message={saved?.syncError ?? ''} />
+            )}
+            {draft && changed && (
+              <Banner
+                icon={Pencil}
+                message={saved ? 'These changes are not in the report until you save.' : 'Going on with your draft.'}
               />
             )}
-            {saved && (
-              <Button
-                compact
-                variant="dangerSoft"
-                icon={Trash}
-                label={refused ? 'Discard action' : 'Delete action'}
-                onPress={() => finishIf(deleteAction(saved))}
+            <LinkedQuestion form={form} questions={questions} />
+            <View {...anchorOf('title')}>
+              <TitleField form={form} suggested={!saved && !draft} />
+            </View>
+            <View {...anchorOf('description')}>
+              <DescriptionField form={form} />
+            </View>
+            <PriorityField form={form} />
+            <View {...anchorOf('dueDate')}>
+              <DueDateField form={form} />
+            </View>
+            <View {...anchorOf('assigneeId')}>
+              <AssigneeField
+                form={form}
+                assignees={assignees}
+                mailedWhen={refused ? 'at the next sync' : 'when this report syncs'}
               />
-            )}
-          </View>
-        </Content>
+            </View>
+            <View className="flex-row flex-wrap gap-2">
+              {hasDraft && (
+                <Button
+                  compact
+                  variant="secondary"
+                  label={saved ? 'Discard changes' : 'Discard draft'}
+                  onPress={() => finishIf(discardDraft({ ...key, isEdit: saved !== null }))}
+                />
+              )}
+              {saved && (
+                <Button
+                  compact
+                  variant="dangerSoft"
+                  icon={Trash}
+                  label={refused ? 'Discard action' : 'Delete action'}
+                  onPress={() => finishIf(deleteAction(saved))}
+                />
+              )}
+            </View>
+          </Content>
+        </View>
       </FormScrollView>
     </Screen>
   );

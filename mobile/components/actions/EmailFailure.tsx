@@ -32,7 +32,7 @@ export function EmailFailure({ action }: { action: LocalAction }) {
         tone="warning"
         icon={MailWarning}
         title={`E-mail to ${assigneeName} failed`}
-        message={[`“${title}” is saved.`, action.notifyReason, nextStep(action)].filter(Boolean).join(' ')}
+        message={[`“${title}” is saved.`, action.notifyReason, nextStep(action)].filter(Boolean).join('\n')}
       />
       <View className="flex-row flex-wrap gap-2">
         <Button compact variant="secondary" icon={Send} label="Resend" onPress={resend} />

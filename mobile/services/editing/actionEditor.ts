@@ -51,7 +51,10 @@ export class ActionEditor {
 
   schema(users: readonly User[]): ObjectSchema<ActionFields> {
     const { saved } = this.source;
-    return actionFormSchema(() => this.now(), this.acceptedDueDate).test('listed', ({ assigneeId }, context) => {
+    const schema = actionFormSchema(() => this.now(), this.acceptedDueDate)
+      // An emptied date is missing, not malformed.
+      .transform((fields: ActionFields) => ({ ...fields, dueDate: fields.dueDate || undefined }));
+    return schema.test('listed', ({ assigneeId }, context) => {
       if (!assigneeId || users.some((user) => user.id === assigneeId)) return true;
       const who = assigneeId === saved?.assigneeId ? saved.assigneeName : 'The person you chose';
       // A function, because yup would fill in any `${…}` in a name.
