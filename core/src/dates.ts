@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 // Days are `YYYY-MM-DD` and times `HH:mm`. Neither has a zone, so they read the same everywhere.
 
+/** 30 February rolls over, which shows in the day of the month. parseISO is too slow to run on every answer. */
 export function isDay(text: string): boolean {
-  return /^(?!0000)\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+  return /^(?!0000)\d{4}-\d{2}-\d{2}$/.test(text) && new Date(`${text}T00:00Z`).getUTCDate() === Number(text.slice(8));
 }
 
 export function isTime(text: string): boolean {
