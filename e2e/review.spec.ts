@@ -50,14 +50,17 @@ test('a section’s score leads to its answers, and the browser’s Back leaves 
   start,
   tabs,
 }) => {
-  const section = (name) => Array.from({ length: 20 }, (_, index) => yesNo(`${name}${index}`));
+  const section = (name) => Array.from({ length: 1000 }, (_, index) => yesNo(`${name}${index}`));
   await start(organisationWith(template(...['a', 'b', 'c', 'd', 'e'].map(section))));
   await tabs.openAudit();
   await tabs.button('Complete').click();
   const review = new ReviewPage(page);
   await review.list.getByRole('button', { name: /^Section 5,/ }).click();
   await expect(review.answer('e0')).toBeInViewport();
+  await review.answer('e1').click();
+  await expect(card(page, 'e1')).toBeInViewport();
 
+  await tabs.button('Complete').click();
   await review.markReady();
   await page.goBack();
   await expect(tabs.audit()).toContainText('Synced');

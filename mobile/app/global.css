@@ -29,3 +29,9 @@ input::-webkit-search-cancel-button,
 input::-ms-reveal {
   display: none;
 }
+
+/* The stack undisplays a covered screen. Its list would measure every row as empty, and so draw them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
