@@ -4,7 +4,7 @@ import { warnBeforeClosing } from '@/services/device/closeWarning';
 
 import { useWorkspace } from './useSession';
 
-/** The warning outlasts the calling screen, as a failed write does. */
+/** In a browser, asks before the tab closes on something that is not yet saved. */
 export function useCloseWarning(): void {
   const { autosave, photos } = useWorkspace();
   useEffect(() => {

@@ -10,7 +10,6 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { ScreenProps } from '@/hooks/routes';
 import { useAttachments } from '@/hooks/useAttachments';
 import { useAudit } from '@/hooks/useAudit';
-import { useCloseWarning } from '@/hooks/useCloseWarning';
 import { useOpenAudit } from '@/hooks/useOpenAudit';
 
 export function QuestionnaireScreen({ navigation, route: { params } }: ScreenProps<'Questionnaire'>) {
@@ -18,7 +17,6 @@ export function QuestionnaireScreen({ navigation, route: { params } }: ScreenPro
   const { opened, failure } = useOpenAudit(auditId);
   const { data: latest } = useAudit(auditId);
   const attachments = useAttachments(auditId);
-  useCloseWarning();
 
   const audit = latest ?? opened?.audit;
   const problem = latest === null ? 'This audit is no longer on this device.' : failure;

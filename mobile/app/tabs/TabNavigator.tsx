@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useSetbackToasts } from '@/components/photos/useSetbackToasts';
 import { TabBar } from '@/components/shell/TabBar';
 import type { TabRoutes } from '@/hooks/routes';
+import { useCloseWarning } from '@/hooks/useCloseWarning';
 import { useInterruptedPick } from '@/hooks/useInterruptedPick';
 
 import { AuditsScreen } from './AuditsScreen';
@@ -11,7 +13,10 @@ import { SyncScreen } from './SyncScreen';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
+  // The tabs stay mounted under every other screen, so these last as long as the session.
   useInterruptedPick();
+  useSetbackToasts();
+  useCloseWarning();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Audits" component={AuditsScreen} />

@@ -22,7 +22,6 @@ import { IncomingRow } from './IncomingRow';
 import { PhotoRow } from './PhotoRow';
 import { PhotoViewer } from './PhotoViewer';
 import { StorageWarning } from './StorageWarning';
-import { useSetbackToasts } from './useSetbackToasts';
 import { countOfLimit, LIMIT_NOTE } from './wording';
 
 interface PhotoSheetProps {
@@ -34,7 +33,6 @@ interface PhotoSheetProps {
 
 export function PhotoSheet({ question, ...sheet }: PhotoSheetProps) {
   // Here rather than in the open sheet, since a selection may still be on its way in when that closes.
-  useSetbackToasts();
   return question && <OpenSheet key={question.id} question={question} {...sheet} />;
 }
 

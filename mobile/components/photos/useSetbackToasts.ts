@@ -5,7 +5,7 @@ import { useWorkspace } from '@/hooks/useSession';
 
 import { describeSetbacks } from './wording';
 
-/** Says which files did not become photos. Each message shows once, however many components use this. */
+/** Says which files did not become photos. */
 export function useSetbackToasts(): void {
   const { photos } = useWorkspace();
   const toast = useToast();
