@@ -1,9 +1,7 @@
-import { organisationSchema } from '@site-audit/core';
-
 import { refusals } from '../errors';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-import { readLogo, readOrganisation } from '../store/organisations';
+import { readLogo } from '../store/organisations';
 import { endSession } from '../store/sessions';
 
 export function accountRoutes(api: Api, { db }: Services): void {
@@ -16,12 +14,6 @@ export function accountRoutes(api: Api, { db }: Services): void {
       return reply.code(204).send();
     });
   });
-
-  api.get(
-    '/organisation',
-    { schema: { summary: 'The organisation and its style', response: { 200: organisationSchema } } },
-    ({ caller }) => readOrganisation(db, caller.orgId),
-  );
 
   api.get('/organisation/logo', { schema: { summary: 'The logo, as a PNG' } }, async ({ caller }, reply) => {
     const logo = await readLogo(db, caller.orgId);

@@ -1,5 +1,6 @@
 import {
   assignmentListSchema,
+  organisationSchema,
   subjectListSchema,
   templateListSchema,
   userListSchema,
@@ -13,7 +14,7 @@ import { sha256 } from '../hash';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { countOpenAssignments, listOpenAssignments } from '../store/audits';
-import { readListStamp } from '../store/organisations';
+import { readListStamp, readOrganisation } from '../store/organisations';
 import type { Caller } from '../store/sessions';
 import { listSubjects } from '../store/subjects';
 import { listActiveUsers } from '../store/users';
@@ -24,7 +25,7 @@ interface List {
   schema: unknown;
   /** Whether it differs from one user to the next. */
   personal: boolean;
-  read(db: Database, caller: Caller): Promise<unknown[]>;
+  read(db: Database, caller: Caller): Promise<unknown>;
 }
 
 async function listAssignments(db: Database, caller: Caller): Promise<Audit[]> {
@@ -53,6 +54,13 @@ const LISTS: List[] = [
     schema: userListSchema,
     personal: false,
     read: (db, { orgId }) => listActiveUsers(db, orgId),
+  },
+  {
+    url: '/organisation',
+    summary: 'The organisation and its style',
+    schema: organisationSchema,
+    personal: false,
+    read: (db, { orgId }) => readOrganisation(db, orgId),
   },
 ];
 
