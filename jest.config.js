@@ -30,7 +30,6 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/mobile/test/phone/**/*.test.{ts,tsx}'],
     transform: { [scripts]: [transformer, babel] },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/mobile/test/phone/setUp.ts'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|'),
