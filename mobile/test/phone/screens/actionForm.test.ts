@@ -8,8 +8,6 @@ import { auditId, organisationWith, SIGN_IN, template, yesNo } from '../../../..
 import { launchApp, startServer } from '../launch';
 import { phone, platform } from '../phone';
 
-jest.setTimeout(180_000);
-
 let app: Awaited<ReturnType<typeof launchApp>>;
 let server: Awaited<ReturnType<typeof startServer>>;
 

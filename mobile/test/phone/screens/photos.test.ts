@@ -7,8 +7,6 @@ import { addToLibrary } from '../device/freshApp';
 import { launchApp, startServer } from '../launch';
 import { phone, platform } from '../phone';
 
-jest.setTimeout(180_000);
-
 let app: Awaited<ReturnType<typeof launchApp>>;
 
 function loadApp() {

@@ -5,8 +5,6 @@ import { auditId, organisationWith, question, SIGN_IN, template, yesNo } from '.
 import { launchApp, startServer } from '../launch';
 import { phone } from '../phone';
 
-jest.setTimeout(180_000);
-
 const CHECKLIST = template([
   yesNo('clear', { mandatory: true }),
   question('why', 'text', { showIf: { questionId: 'clear', equals: 'No' } }),
