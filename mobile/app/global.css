@@ -35,3 +35,8 @@ input::-ms-reveal {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As on a phone, a long word in a row breaks instead of widening the row. */
+body [dir].flex-1 {
+  min-width: 0;
+}

@@ -8,7 +8,6 @@ import { ActionDetails, DraftDetails } from './ActionDetails';
 import { ActionRow, DraftRow } from './ActionRow';
 
 interface ActionListProps {
-  auditId: string;
   actions: LocalAction[];
   drafts: StoredDraft[];
   status: AuditStatus;

@@ -1,7 +1,7 @@
 import { formatDay, isEditable, PRIORITY_LABELS, type AuditStatus } from '@site-audit/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -21,25 +21,30 @@ export function ActionRow({ action, status }: { action: LocalAction; status: Aud
       target={action}
       status={status}
       label={[`Action: ${action.title}`, `${priority} priority`, `due ${due}`, note].filter(Boolean).join(', ')}
-      badge={<Badge label={priority} tone={PRIORITY_TONES[action.priority]} />}
-      title={action.title}
-      note={note}
-      trailing={due}
-    />
+    >
+      <Text variant="small" numberOfLines={2} className="w-full">
+        {action.title}
+      </Text>
+      <Badge label={`${priority} priority`} tone={PRIORITY_TONES[action.priority]} />
+      <Text variant="small" tone="muted">{`Due ${due}`}</Text>
+      {note ? (
+        <Text variant="caption" weight="semibold" tone="warning">
+          {note}
+        </Text>
+      ) : null}
+    </Row>
   );
 }
 
 export function DraftRow({ draft, status }: { draft: ActionDraft; status: AuditStatus }) {
   const title = draftTitle(draft);
   return (
-    <Row
-      target={draft}
-      status={status}
-      label={`Draft action: ${title}`}
-      badge={<Badge label="Draft" icon={Pencil} />}
-      title={title}
-      trailing="Finish"
-    />
+    <Row target={draft} status={status} label={`Draft action: ${title}`}>
+      <Badge label="Draft action" icon={Pencil} />
+      <Text variant="small" numberOfLines={2} className="shrink grow basis-20">
+        {title}
+      </Text>
+    </Row>
   );
 }
 
@@ -47,13 +52,11 @@ interface RowProps {
   target: ActionKey;
   status: AuditStatus;
   label: string;
-  badge: ReactNode;
-  title: string;
-  note?: string;
-  trailing: string;
+  /** In the words and order of `label`, so that voice control finds the row by what it shows. */
+  children: ReactNode;
 }
 
-function Row({ target, status, label, badge, title, note, trailing }: RowProps) {
+function Row({ target, status, label, children }: RowProps) {
   const open = useOpenAction();
   return (
     <Pressable
@@ -62,22 +65,9 @@ function Row({ target, status, label, badge, title, note, trailing }: RowProps) 
       testID={`action-${target.id}`}
       disabled={!isEditable(status)}
       onPress={() => open(target)}
-      className="min-h-11 flex-row flex-wrap items-center gap-2 rounded-xl border border-line bg-page px-2 py-1.5 active:bg-pressed"
+      className="min-h-11 flex-row flex-wrap items-center gap-x-2 gap-y-1 rounded-xl border border-line bg-page px-3 py-2 active:bg-pressed"
     >
-      {badge}
-      <View className="shrink grow basis-20">
-        <Text variant="small" numberOfLines={2}>
-          {title}
-        </Text>
-        {note ? (
-          <Text variant="caption" weight="semibold" tone="warning">
-            {note}
-          </Text>
-        ) : null}
-      </View>
-      <Text variant="small" tone="muted" className="pr-1">
-        {trailing}
-      </Text>
+      {children}
     </Pressable>
   );
 }

@@ -53,7 +53,13 @@ export function Thumbnail({ photo, index, ...tile }: TileProps & { photo: LocalP
         </>
       ) : (
         uri && (
-          <Image source={{ uri }} recyclingKey={photo.id} cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri }}
+            recyclingKey={photo.id}
+            cachePolicy="memory"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
         )
       )}
     </Tile>

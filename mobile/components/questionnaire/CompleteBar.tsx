@@ -1,4 +1,4 @@
-import { countOf } from '@site-audit/core';
+import { countOf, formatCount } from '@site-audit/core';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Keyboard } from 'react-native';
@@ -6,17 +6,20 @@ import { Keyboard } from 'react-native';
 import { useToast } from '@/components/context/ToastContext';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { signalError } from '@/services/device/haptics';
 
 import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
+import { useIsCramped } from './useIsCramped';
 
 export function CompleteBar() {
   const { editor, guide } = useQuestionnaire();
   const navigation = useAppNavigation();
   const toast = useToast();
+  const isCramped = useIsCramped();
   const remaining = useEditorState((state) => state.remaining);
 
   const showNext = () => {
@@ -36,23 +39,34 @@ export function CompleteBar() {
 
   return (
     <BottomBar>
-      {remaining !== null && <Remaining count={remaining} />}
-      <Button
-        compact
-        variant="secondary"
-        icon={ArrowDown}
-        label="Next unanswered"
-        className="grow md:grow-0"
-        onPress={showNext}
-      />
+      {remaining !== null && <Remaining count={remaining} isCramped={isCramped} />}
+      {isCramped ? (
+        <IconButton
+          icon={ArrowDown}
+          label="Next unanswered"
+          tone="primary"
+          className="self-center"
+          onPress={showNext}
+        />
+      ) : (
+        <Button
+          compact
+          variant="secondary"
+          icon={ArrowDown}
+          label="Next unanswered"
+          className="grow md:grow-0"
+          onPress={showNext}
+        />
+      )}
       <Button icon={CircleCheck} label="Complete" className="grow md:min-w-48 md:grow-0" onPress={complete} />
     </BottomBar>
   );
 }
 
-function Remaining({ count }: { count: number }) {
+function Remaining({ count, isCramped }: { count: number; isCramped: boolean }) {
   const message = count > 0 ? `${countOf(count, 'answer')} still to give or correct` : 'Nothing is missing now';
   useAnnouncement(message);
+  const brief = count > 0 ? `${formatCount(count)} still to do` : 'Nothing missing';
   return (
     <Text
       role="status"
@@ -61,7 +75,7 @@ function Remaining({ count }: { count: number }) {
       tone={count > 0 ? 'danger' : 'success'}
       className="w-full self-center md:w-auto md:flex-1"
     >
-      {message}
+      {isCramped ? brief : message}
     </Text>
   );
 }

@@ -27,9 +27,7 @@ export function Evidence({ item, attachments }: { item: ChecklistItem; attachmen
     <>
       <Fragment key={question.id}>
         <PhotoStrip auditId={auditId} questionId={question.id} photos={photos} onPress={showPhotos} />
-        {actions.length + drafts.length > 0 && (
-          <ActionList auditId={auditId} actions={actions} drafts={drafts} status="in_progress" />
-        )}
+        {actions.length + drafts.length > 0 && <ActionList actions={actions} drafts={drafts} status="in_progress" />}
       </Fragment>
       <View className="flex-row flex-wrap gap-2">
         <Button

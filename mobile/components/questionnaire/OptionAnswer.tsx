@@ -8,7 +8,7 @@ import { PickerSheet } from '@/components/ui/PickerSheet';
 import { SelectField } from '@/components/ui/SelectField';
 
 import type { AnswerProps } from './answerProps';
-import { scoreTone } from './scoreTone';
+import { answerTone } from './answerTone';
 
 // More would fill several screens, and be quicker to search than to read.
 const MOST_TILES = 24;
@@ -33,7 +33,7 @@ export function TileAnswer({ item: { question }, entry: { value }, error, onChoo
   const multiple = question.type === 'checkbox';
   const choices = question.options.map((option) => ({
     ...option,
-    tone: multiple ? undefined : scoreTone(question, option.value),
+    tone: multiple ? undefined : answerTone(question, option.value),
   }));
   return (
     <>

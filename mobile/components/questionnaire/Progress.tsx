@@ -13,7 +13,7 @@ export function formatProgress({ answered, visible }: Tally): string {
 export function Progress() {
   const tally = useEditorState((state) => state.tally);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 px-[16px] py-2.5">
+    <View className="flex-row flex-wrap items-center gap-x-3 px-[16px] py-[10px]">
       <Text variant="small" tone="muted" testID="progress">
         {formatProgress(tally)}
       </Text>

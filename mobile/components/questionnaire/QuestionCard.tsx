@@ -23,7 +23,7 @@ import { Evidence } from './Evidence';
 import { ListAnswer, showsTiles, TileAnswer } from './OptionAnswer';
 import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
 import { releaseFocus } from './releaseFocus';
-import { scoreTone } from './scoreTone';
+import { answerTone } from './answerTone';
 import { TypedAnswer } from './TypedAnswer';
 
 export function QuestionCard({ item, attachments }: { item: ChecklistItem; attachments: Attachments }) {
@@ -45,7 +45,7 @@ export function QuestionCard({ item, attachments }: { item: ChecklistItem; attac
   };
 
   return (
-    <Card ref={card} testID={`question-${question.id}`} edge={scoreTone(question, entry.value)} className="gap-3">
+    <Card ref={card} testID={`question-${question.id}`} edge={answerTone(question, entry.value)} className="gap-3">
       <View className="flex-row items-start gap-3">
         <View className="min-h-8 min-w-8 items-center justify-center rounded-lg bg-primary px-1.5">
           <Text variant="label" weight="bold" tone="inverse">

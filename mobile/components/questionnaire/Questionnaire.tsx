@@ -22,6 +22,7 @@ import { QuestionnaireContext, type QuestionnaireParts } from './QuestionnaireCo
 import { QuestionSearch } from './QuestionSearch';
 import { SaveFailure, SaveIndicator } from './SaveIndicator';
 import { SectionTabs } from './SectionTabs';
+import { useIsCramped } from './useIsCramped';
 import { useRememberedPlace } from './useRememberedPlace';
 import { useUndoToast } from './useUndoToast';
 
@@ -51,6 +52,7 @@ function useHasLayout(): boolean {
 export function Questionnaire({ audit, editor, attachments, request }: QuestionnaireProps) {
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
+  const isCramped = useIsCramped();
   const hasLayout = useHasLayout();
   const [photosOf, setPhotosOf] = useState<Question | null>(null);
   const [parts] = useState<QuestionnaireParts>(() => ({
@@ -72,7 +74,7 @@ export function Questionnaire({ audit, editor, attachments, request }: Questionn
     <>
       <TopBar
         title={audit.subjectName}
-        subtitle={`${audit.templateName} · v${audit.templateVersion}`}
+        subtitle={isCramped ? undefined : `${audit.templateName} · v${audit.templateVersion}`}
         onBack={() => navigation.goBack()}
         right={
           <>
@@ -95,7 +97,7 @@ export function Questionnaire({ audit, editor, attachments, request }: Questionn
             <View className="flex-1">
               <View className="border-b border-line bg-surface">
                 <Progress />
-                {!isTablet && <SectionTabs />}
+                {!isTablet && !isCramped && <SectionTabs />}
               </View>
               <QuestionList attachments={attachments} />
             </View>

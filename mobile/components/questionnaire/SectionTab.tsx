@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/Chip';
 import { pressOnSpace } from '@/components/ui/pressOnSpace';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/useTextScale';
 
 import { formatProgress } from './Progress';
 import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
@@ -29,19 +30,40 @@ function useSection(sectionIndex: number) {
   };
 }
 
+const FIGURE_WIDTH = 7.5;
+
+/** A tab's figures lie over it, not in it, so that its visible label is the start of the name that voice control hears. */
+function useFiguresWidth(figures: string): number {
+  return Math.ceil(figures.length * FIGURE_WIDTH * useTextScale()) + 16;
+}
+
 export function SectionChip({ sectionIndex }: { sectionIndex: number }) {
   const { tally, selected, title, done, name, show } = useSection(sectionIndex);
+  const figures = tally.maxScore > 0 ? formatPoints(tally) : formatProgress(tally);
+  const width = useFiguresWidth(figures);
   return (
     <View className="max-w-[280px] px-[4px]">
       <Chip
         role="tab"
         aria-label={name}
         label={title}
-        detail={tally.maxScore > 0 ? formatPoints(tally) : formatProgress(tally)}
+        style={{ paddingRight: width + 20 }}
         icon={done ? Check : undefined}
         selected={selected}
         onPress={show}
       />
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className="absolute inset-y-0 right-[16px] justify-center"
+        style={{ width }}
+      >
+        <View className={`rounded-full py-0.5 ${selected ? 'bg-white/20' : 'bg-tint'}`}>
+          <Text variant="caption" weight="semibold" tone={selected ? 'inverse' : 'neutral'} centred numberOfLines={1}>
+            {figures}
+          </Text>
+        </View>
+      </View>
       <View pointerEvents="none" className="absolute inset-x-[16px] bottom-[4px] h-[3px]">
         <View
           className={`h-full rounded-full ${selected ? 'bg-surface' : 'bg-primary'}`}
@@ -54,6 +76,8 @@ export function SectionChip({ sectionIndex }: { sectionIndex: number }) {
 
 export function SectionRailRow({ sectionIndex }: { sectionIndex: number }) {
   const { tally, selected, title, progress, done, name, show } = useSection(sectionIndex);
+  const figures = formatPoints(tally);
+  const width = useFiguresWidth(figures);
   return (
     <View className="pb-1">
       <Pressable
@@ -61,7 +85,8 @@ export function SectionRailRow({ sectionIndex }: { sectionIndex: number }) {
         aria-label={name}
         aria-selected={selected}
         onPress={show}
-        className={`min-h-14 flex-row gap-2 rounded-xl border-l-4 px-3 py-2.5 active:bg-pressed ${selected ? 'border-primary bg-tint' : 'border-transparent'}`}
+        className={`min-h-14 flex-row rounded-xl border-l-4 px-3 py-2.5 active:bg-pressed ${selected ? 'border-primary bg-tint' : 'border-transparent'}`}
+        style={{ paddingRight: width + 12 }}
         {...pressOnSpace}
       >
         <View className="flex-1">
@@ -69,13 +94,15 @@ export function SectionRailRow({ sectionIndex }: { sectionIndex: number }) {
             {title}
           </Text>
           <Text variant="caption" tone={done ? 'success' : 'muted'}>
-            {done ? 'Done' : progress}
+            {progress}
           </Text>
         </View>
-        <Text variant="label" weight="semibold" tone="muted">
-          {formatPoints(tally)}
-        </Text>
       </Pressable>
+      <View aria-hidden pointerEvents="none" className="absolute right-[12px] top-2.5">
+        <Text variant="label" weight="semibold" tone="muted">
+          {figures}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function SectionTabs({ rail }: { rail?: boolean }) {
     <View
       role="tablist"
       aria-label="Sections"
-      className={rail ? 'w-rail max-w-[40%] border-r border-line bg-surface' : 'pb-2.5'}
+      className={rail ? 'w-rail max-w-[40%] border-r border-line bg-surface' : 'pb-[10px]'}
     >
       <FlashList
         ref={list}

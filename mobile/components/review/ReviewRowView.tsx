@@ -86,13 +86,13 @@ function SectionScore({ section: { title, tally }, onPress }: { section: Outline
   );
 }
 
-function Evidence({ attachments, auditId, status }: OfAudit & { attachments: Attachments }) {
+function Evidence({ attachments, status }: OfAudit & { attachments: Attachments }) {
   if (isEmpty(attachments)) return null;
   const { photos, actions, drafts } = attachments;
   return (
     <View className="gap-3 px-[16px] pb-3">
       <PhotoGallery photos={photos} deletable={isDeletable(status)} />
-      <ActionList detailed auditId={auditId} actions={actions} drafts={drafts} status={status} />
+      <ActionList detailed actions={actions} drafts={drafts} status={status} />
     </View>
   );
 }

@@ -33,30 +33,35 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const selected = state.routes[state.index]?.name === name;
           const count = name === 'Sync' ? pending : 0;
           return (
-            <Pressable
-              key={name}
-              role="tab"
-              aria-label={name}
-              aria-selected={selected}
-              accessibilityHint={count > 0 ? countOf(count, 'pending item') : undefined}
-              onPress={() => navigation.navigate(name)}
-              className="min-h-14 grow basis-0 items-center gap-0.5 pb-1.5 pt-2 active:bg-pressed"
-              {...pressOnSpace}
-            >
-              <View className={`rounded-full px-[16px] py-1 ${selected ? 'bg-tint' : 'bg-transparent'}`}>
-                <Icon icon={icon} size={22} tone={selected ? 'primary' : 'muted'} />
-                {count > 0 && (
-                  <View className="absolute -top-1 left-[32px] min-w-5 rounded-full bg-primary px-1.5 py-0.5">
-                    <Text variant="caption" weight="bold" tone="inverse" centred testID="sync-badge">
-                      {count > 99 ? '99+' : count}
-                    </Text>
-                  </View>
-                )}
-              </View>
-              <Text variant="caption" weight={selected ? 'semibold' : 'medium'} tone={selected ? 'primary' : 'muted'}>
-                {name}
-              </Text>
-            </Pressable>
+            <View key={name} className="grow basis-0">
+              <Pressable
+                role="tab"
+                aria-label={name}
+                aria-selected={selected}
+                accessibilityHint={count > 0 ? countOf(count, 'pending item') : undefined}
+                onPress={() => navigation.navigate(name)}
+                className="min-h-[56px] grow items-center gap-0.5 pb-[6px] pt-[8px] active:bg-pressed"
+                {...pressOnSpace}
+              >
+                <View className={`rounded-full px-[16px] py-1 ${selected ? 'bg-tint' : 'bg-transparent'}`}>
+                  <Icon icon={icon} size={22} tone={selected ? 'primary' : 'muted'} />
+                </View>
+                <Text variant="caption" weight={selected ? 'semibold' : 'medium'} tone={selected ? 'primary' : 'muted'}>
+                  {name}
+                </Text>
+              </Pressable>
+              {count > 0 && (
+                <View
+                  aria-hidden
+                  pointerEvents="none"
+                  className="absolute left-1/2 top-[4px] ml-[5px] min-w-5 rounded-full bg-primary px-1.5 py-0.5"
+                >
+                  <Text variant="caption" weight="bold" tone="inverse" centred testID="sync-badge">
+                    {count > 99 ? '99+' : count}
+                  </Text>
+                </View>
+              )}
+            </View>
           );
         })}
       </View>

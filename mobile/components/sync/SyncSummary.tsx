@@ -66,8 +66,8 @@ export function SyncSummary({ queue }: { queue: QueuedAudit[] }) {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="rounded-xl bg-tint p-3">
+      <View className="flex-row items-center gap-[12px]">
+        <View className="rounded-xl bg-tint p-[12px]">
           <Icon icon={pending > 0 ? CloudUpload : CloudCheck} tone="primary" size={22} />
         </View>
         <View className="flex-1">

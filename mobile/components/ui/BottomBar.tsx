@@ -17,7 +17,7 @@ export function BottomBar({ children, className = '' }: { children: ReactNode; c
       >
         <View
           onLayout={reportHeight}
-          className={`w-full max-w-content flex-row flex-wrap justify-end gap-2 self-center p-[12px] ${className}`}
+          className={`w-full max-w-content flex-row flex-wrap justify-end gap-[8px] self-center p-[12px] ${className}`}
         >
           {children}
         </View>

@@ -51,7 +51,7 @@ export function Button({
       aria-busy={waiting}
       disabled={disabled || busy}
       onPress={press}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-xl border py-2 ${compact ? 'min-h-11 px-3' : 'min-h-12 px-4'} ${frame} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-[8px] rounded-xl border py-[8px] ${compact ? 'min-h-[44px] px-[12px]' : 'min-h-[48px] px-[16px]'} ${frame} ${disabled ? 'opacity-50' : ''} ${className}`}
       {...rest}
     >
       {waiting ? <Spinner tone={ink} /> : icon && <Icon icon={icon} tone={ink} size={compact ? 16 : 18} />}

@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Tone } from '@/config/tokens';
 
 import { ChoiceTile } from './ChoiceTile';
+import { useTextScale } from './useTextScale';
 
 export interface Choice<Value extends string = string> {
   value: Value;
@@ -41,9 +42,9 @@ export function ChoiceGroup<Value extends string>({
   multiple,
   disabled,
 }: ChoiceGroupProps<Value>) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   // Check boxes always stack, because only their boxes tell that several can be chosen.
-  const inRow = multiple || fontScale > LARGE_TEXT_SCALE ? undefined : rowClass(choices);
+  const inRow = multiple || textScale > LARGE_TEXT_SCALE ? undefined : rowClass(choices);
   const checked = new Set<string>(typeof selected === 'string' ? [selected] : selected);
   return (
     <View

@@ -18,7 +18,7 @@ export function TopBar({ title, subtitle, onBack, right }: TopBarProps) {
   return (
     <View className="bg-primary" style={{ paddingTop: top, paddingLeft: left, paddingRight: rightInset }}>
       <View
-        className={`min-h-16 flex-row flex-wrap items-center justify-end gap-x-2 py-2 pr-[16px] ${onBack ? 'pl-[6px]' : 'pl-[16px]'}`}
+        className={`min-h-[64px] flex-row flex-wrap content-center items-center justify-end gap-x-2 py-[8px] pr-[16px] ${onBack ? 'pl-[6px]' : 'pl-[16px]'}`}
       >
         <View className="shrink grow basis-32 flex-row items-center gap-1">
           {onBack && <IconButton icon={ArrowLeft} label="Back" tone="inverse" onPress={onBack} />}
