@@ -3,6 +3,8 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
+const { dependencies: benchPeers } = require('./bench/package.json');
+
 const TESTS = ['**/test/**', 'e2e/**'];
 const SOURCE = ['core/src/**/*.ts', 'server/src/**/*.ts', 'mobile/**/*.{ts,tsx}'];
 
@@ -77,6 +79,11 @@ module.exports = defineConfig([
         })),
       ],
     },
+  },
+  {
+    // Only npm run bench installs the peers.
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: Object.keys(benchPeers).map((name) => `^${name}(/|$)`) }] },
   },
   forbidImports(['core/src/**'], [mobile, server, react, native, io, heavyIndexes]),
   forbidImports(['server/src/**'], [mobile, react]),
