@@ -43,6 +43,7 @@ export class TestDevice {
   apiUrl = 'https://audit.example.com';
   /** Null while the app isn't running. */
   accounts: Accounts | null = null;
+  private lastLaunched: Accounts;
   private process: { callsLeft: number } | null = null;
   private ids = 0;
 
@@ -55,8 +56,12 @@ export class TestDevice {
     this.network = new TestNetwork(server, () => this.connection.current() === 'offline');
   }
 
+  /**
+   * A kill can fall between a read's last query and the caller getting its result. That caller goes on in the app that
+   * died, whose storage and network never answer again.
+   */
   get workspace() {
-    return this.accounts.state.getState().session.workspace;
+    return this.lastLaunched.state.getState().session.workspace;
   }
 
   newId = () => `${String(this.serial).padStart(8, '0')}-0000-4000-8000-${String(++this.ids).padStart(12, '0')}`;
@@ -64,7 +69,7 @@ export class TestDevice {
   /** Kills the app first if it is running. Resolves before the sync that a launch starts. */
   async launch() {
     this.kill();
-    this.accounts = await Accounts.open(this.startProcess());
+    this.accounts = this.lastLaunched = await Accounts.open(this.startProcess());
     return this.accounts;
   }
 
