@@ -11,6 +11,11 @@ export class StorageError extends AppError {
   }
 }
 
+/** For the `catch` of a call to the device's storage. */
+export function storageFailed(cause: unknown): never {
+  throw new StorageError(cause);
+}
+
 export function describeError(error: unknown): string {
   return error instanceof AppError ? error.message : 'Something went wrong. Your saved work is safe. Try again.';
 }

@@ -9,6 +9,7 @@ import { useCommand } from '@/components/context/useCommand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/hooks/useSession';
+import { isCopyable } from '@/services/editing/copyReport';
 import type { QueuedAudit } from '@/services/store/queuedAudits';
 import type { Wait } from '@/services/sync/waiting';
 
@@ -20,7 +21,7 @@ export function Standing({ queued, wait }: { queued: QueuedAudit; wait: Wait }) 
   const { sync } = useWorkspace();
   const run = useCommand();
   const copy = useCopyReport();
-  const { id, refused } = queued.audit;
+  const { id } = queued.audit;
   const failed = failureOf(queued) !== null;
   const retry = () => run(() => sync.retry(id));
   const choices: (ButtonProps | false)[] = [
@@ -32,7 +33,7 @@ export function Standing({ queued, wait }: { queued: QueuedAudit; wait: Wait }) 
     },
     wait.reason === 'onScreen' && !failed && { label: 'Sync now', icon: RefreshCw, onPress: retry },
     failed && { label: 'Retry', icon: RotateCw, onPress: retry },
-    refused && { label: 'Copy to a new report', icon: Copy, onPress: () => copy(id) },
+    isCopyable(queued.audit) && { label: 'Copy to a new report', icon: Copy, onPress: () => copy(id) },
   ];
   const buttons = choices.filter((choice) => choice !== false);
   return (

@@ -16,6 +16,7 @@ const WAITS = {
   needsRetry: '',
   offline: 'Offline. It syncs when the connection returns.',
   signIn: 'Waiting for you to sign in.',
+  storage: 'Sync can’t save its progress. Free some space on this device, and it carries on.',
   wifi: 'Waiting for Wi-Fi.',
   onScreen: 'It syncs when you leave this screen. Until then you can reopen it.',
 };

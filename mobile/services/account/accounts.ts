@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { logIn } from '../api/authApi';
-import { StorageError } from '../errors';
+import { storageFailed } from '../errors';
 import type { Device } from '../ports';
 import { findOrAddAccount } from '../store/accounts';
 import { Database } from '../store/database';
@@ -23,10 +23,6 @@ export interface Session extends CachedSession {
 }
 
 const SESSION_KEY = 'session';
-
-function storageFailed(cause: unknown): never {
-  throw new StorageError(cause);
-}
 
 /** Who is signed in. Only `signOut` ends a session, and nothing here deletes work. */
 export class Accounts {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { StorageError } from '../errors';
+import { storageFailed } from '../errors';
 import type { KeyValueStore } from '../ports';
 
 interface SettingValues {
@@ -21,9 +21,7 @@ export async function loadSettings(preferences: KeyValueStore, account: number):
   return {
     state,
     async change(values) {
-      await preferences.set(key, JSON.stringify({ ...state.getState(), ...values })).catch((cause: unknown) => {
-        throw new StorageError(cause);
-      });
+      await preferences.set(key, JSON.stringify({ ...state.getState(), ...values })).catch(storageFailed);
       state.setState(values);
     },
   };

@@ -1,14 +1,5 @@
-import {
-  AnswerSheet,
-  describeAnswer,
-  isAnswered,
-  valueProblem,
-  type Checklist,
-  type ChecklistItem,
-} from '@site-audit/core';
-
 import type { Workspace } from '../account/workspace';
-import { AppError, StorageError } from '../errors';
+import { AppError, describeError, StorageError } from '../errors';
 import { photoPaths, removePhotoFiles } from '../photos/photoFiles';
 import { putDraft } from '../store/actionDrafts';
 import { putAction } from '../store/actions';
@@ -21,6 +12,7 @@ import { addPhoto, listPhotos, type NewPhoto } from '../store/photos';
 import { replaceAudit } from '../store/replacement';
 import type { Scope } from '../store/store';
 import { listTemplateChoices, readChecklist } from '../store/templates';
+import { carryAnswers } from './carryAnswers';
 import { readAnswerSheet } from './openAudits';
 
 export interface Copy {
@@ -44,29 +36,6 @@ async function readOriginal(scope: Scope, auditId: string) {
     );
   }
   return { original, current, checklist: await readChecklist(scope, current) };
-}
-
-function carryAnswers(from: AnswerSheet, checklist: Checklist) {
-  const sheet = new AnswerSheet(checklist);
-  const answered = from.visibleItems().filter((item) => isAnswered(from.entry(item).value));
-  const counterpart = (item: ChecklistItem) => checklist.byId.get(item.question.id);
-  for (const item of answered) {
-    const target = counterpart(item);
-    if (target && valueProblem(target.question, from.entry(item).value) === null) {
-      const { value, typed } = from.entry(item);
-      sheet.set(target, { value, typed: target.question.type === 'number' ? typed : null });
-    }
-  }
-  const hidden = sheet.clearHidden();
-  const leftBehind = answered.flatMap((item) => {
-    const target = counterpart(item);
-    if (target && isAnswered(sheet.entry(target).value)) return [];
-    const answer = `“${describeAnswer(item.question, from.entry(item).value)}” to “${item.question.label}”`;
-    if (!target) return `Your answer ${answer} was left out, because that question was removed.`;
-    if (hidden.has(target)) return `Your answer ${answer} was left out, because that question is now hidden.`;
-    return `Your answer ${answer} was left out, because it doesn’t fit the changed question.`;
-  });
-  return { sheet, leftBehind };
 }
 
 /** `files` holds the copy of each photo's files, by the original's id. A photo whose file was lost has none. */
@@ -103,19 +72,32 @@ async function writeCopy(scope: Scope, originalId: string, files: Map<string, Ne
     const questionId = relink(`The action “${action.title}”`, action.questionId);
     await putAction(scope, { ...action, id, auditId, questionId });
   }
-  for (const { id, fields } of drafts) {
-    const questionId = relink('A draft action', fields.questionId);
-    await putDraft(scope, { id: actionIds.get(id) ?? scope.newId(), auditId, fields: { ...fields, questionId } });
+  for (const draft of drafts) {
+    const fields = { ...draft.fields, questionId: relink('A draft action', draft.fields.questionId) };
+    await putDraft(scope, { ...draft, id: actionIds.get(draft.id) ?? scope.newId(), auditId, fields });
   }
   await replaceAudit(scope, originalId, auditId);
   return { auditId, leftBehind };
 }
 
+/**
+ * The refusal may be the first that this device has heard of a new version. A copy on the version that was just refused
+ * would be checked, marked ready and refused again, so only fresh lists can vouch for that one.
+ */
+async function learnCurrentVersion({ store, refresh }: Workspace, auditId: string): Promise<void> {
+  try {
+    await refresh();
+  } catch (error) {
+    const { original, current } = await store.read((scope) => readOriginal(scope, auditId));
+    if (current.templateVersion !== original.templateVersion) return;
+    throw new AppError(`The copy needs the current checklist, which couldn’t be downloaded. ${describeError(error)}`);
+  }
+}
+
 /** All or nothing: the files are copied first, and one transaction then makes the copy and retires the original. */
 export async function copyToNewReport(workspace: Workspace, auditId: string): Promise<Copy> {
   const { store, device, photos } = workspace;
-  // The refusal may be the first that this device has heard of a new version. Offline, it goes by what it has.
-  if (device.connection.current() !== 'offline') await workspace.refresh().catch(() => undefined);
+  await learnCurrentVersion(workspace, auditId);
   return photos.exclusively(async () => {
     const originals = await store.read((scope) => readOriginal(scope, auditId).then(() => listPhotos(scope, auditId)));
     const copies = new Map<string, NewPhoto>();

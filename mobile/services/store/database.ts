@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { StorageError } from '../errors';
+import { storageFailed } from '../errors';
 import type { SqlConnection } from '../ports';
 import type { Sql } from './sql';
 
@@ -12,10 +12,6 @@ export interface Queries {
   script(source: string): Promise<void>;
 }
 
-function failed(cause: unknown): never {
-  throw new StorageError(cause);
-}
-
 /**
  * Takes one caller at a time. There is a single connection, so a query that slipped in during another's transaction
  * would read what may yet be rolled back, or be rolled back with it.
@@ -25,12 +21,12 @@ export class Database {
   private readonly queries: Queries;
 
   constructor(connection: SqlConnection) {
-    const all = <Row>({ text, params }: Sql) => connection.getAllAsync<Row>(text, params).catch(failed);
+    const all = <Row>({ text, params }: Sql) => connection.getAllAsync<Row>(text, params).catch(storageFailed);
     this.queries = {
       all,
       first: async <Row>(statement: Sql) => (await all<Row>(statement))[0] ?? null,
-      run: async ({ text, params }) => (await connection.runAsync(text, params).catch(failed)).changes,
-      script: (source) => connection.execAsync(source).catch(failed),
+      run: async ({ text, params }) => (await connection.runAsync(text, params).catch(storageFailed)).changes,
+      script: (source) => connection.execAsync(source).catch(storageFailed),
     };
   }
 

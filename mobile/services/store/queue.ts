@@ -1,6 +1,6 @@
 import type { SyncItem, SyncItemKind } from '@site-audit/core';
 
-import { sql, type Row } from './sql';
+import { anyOf, sql, type Row } from './sql';
 import type { Scope } from './store';
 
 export interface QueueItem extends Required<SyncItem> {
@@ -34,6 +34,13 @@ export async function resetItems(scope: Scope, auditId: string): Promise<void> {
   await scope.run(
     sql`UPDATE syncItems SET ${freshState(scope)} WHERE account = ${scope.account} AND auditId = ${auditId}`,
   );
+}
+
+/** Their attempts still count, and what waits for Retry goes on waiting. */
+export async function skipWaits({ run, account, now }: Scope, auditIds: string[]): Promise<void> {
+  await run(sql`
+    UPDATE syncItems SET nextTryAt = ${now.toISOString()}
+    WHERE account = ${account} AND auditId IN ${anyOf(auditIds)} AND attempts > 0`);
 }
 
 export async function setItemState({ run, account }: Scope, itemId: string, state: ItemState): Promise<void> {

@@ -1,16 +1,16 @@
-import { isAnswered, type AuditSubmission, type SyncItemKind } from '@site-audit/core';
+import type { SyncItemKind } from '@site-audit/core';
 
 import type { Api } from '../api/api';
-import { ApiError, isFailure } from '../api/apiError';
-import { AppError, describeError } from '../errors';
+import { isFailure } from '../api/apiError';
 import type { FileStore } from '../ports';
 import { listActions } from '../store/actions';
-import { listAnswers } from '../store/answers';
 import { readAudit } from '../store/auditQueries';
 import { listPhotos } from '../store/photos';
 import { listQueue, type QueueItem } from '../store/queue';
-import type { Scope, Store } from '../store/store';
+import type { Store } from '../store/store';
+import { readSubmission } from '../store/submission';
 import * as outcomes from '../store/syncOutcomes';
+import { MissingFileError, setbackOf } from './setbacks';
 
 export interface Delivery {
   store: Store;
@@ -28,41 +28,6 @@ export interface Delivery {
 /** Enough to keep a slow link full across round trips, and few enough that each photo finishes soon. */
 const ITEMS_AT_ONCE = 3;
 
-export const INTERRUPTED = 'Sending was interrupted. It will resume by itself.';
-
-class MissingFileError extends AppError {
-  constructor({ label }: QueueItem) {
-    const name = label ? `the photo “${label}”` : 'a photo';
-    super(`The file of ${name} is missing from this device. Delete that photo in Review to send the rest.`);
-  }
-}
-
-function setbackOf(error: unknown, interruption: string | null): outcomes.Setback {
-  if (error instanceof MissingFileError) return { kind: 'unsendable', reason: error.message };
-  if (isFailure(error, 'refused')) return { kind: 'refused', reason: error.message };
-  if (interruption) return { kind: 'interrupted', reason: interruption };
-  if (!(error instanceof ApiError)) return { kind: 'transient', reason: describeError(error) };
-  if (error.failure === 'transient') return { kind: 'transient', reason: error.message };
-  return { kind: 'interrupted', reason: INTERRUPTED };
-}
-
-async function readSubmission(scope: Scope, auditId: string): Promise<AuditSubmission> {
-  const { templateId, templateVersion, subjectId, updatedAt, sequence, copyOf } = await readAudit(scope, auditId);
-  const answers = (await listAnswers(scope, auditId))
-    .filter((answer) => isAnswered(answer.value))
-    .map((answer) => ({
-      id: answer.id,
-      questionId: answer.questionId,
-      value: answer.value,
-      updatedAt: answer.updatedAt,
-    }));
-  const photos = (await listPhotos(scope, auditId)).map(({ id, questionId, remoteKey, caption, takenAt }) => {
-    if (!remoteKey) throw new Error(`Photo ${id} left the queue without a key.`);
-    return { id, questionId, remoteKey, caption, takenAt };
-  });
-  return { templateId, templateVersion, subjectId, updatedAt, sequence, copyOf, answers, photos };
-}
-
 /** Sends what is queued for one audit: photos, then the report, then actions. Each item commits as it arrives. */
 export class AuditSender {
   constructor(
@@ -72,14 +37,16 @@ export class AuditSender {
 
   /** The audit must be `syncing`, and ends `synced` or `failed`. Resolves to whether it synced. */
   async sendReport(): Promise<boolean> {
-    let setback = (await this.sendPhotos()) ?? (await this.sendAnswers(true));
-    // The server lacked some photos, which are queued again. Once is enough: a second time is a fault worth showing.
-    if (!setback && (await this.queued('audit')).length > 0) {
-      setback = (await this.sendPhotos()) ?? (await this.sendAnswers(false));
+    // If the server lacks some photos, they are queued again. Once is enough: a second time is a fault worth showing.
+    for (const mayRequeuePhotos of [true, false]) {
+      const setback = (await this.sendPhotos()) ?? (await this.sendAnswers(mayRequeuePhotos));
+      if (setback) {
+        await this.delivery.store.write((scope) => outcomes.failAudit(scope, this.auditId, setback));
+        break;
+      }
+      if ((await this.queued('audit')).length === 0) return true;
     }
-    const failure = setback;
-    if (failure) await this.delivery.store.write((scope) => outcomes.failAudit(scope, this.auditId, failure));
-    return !failure;
+    return false;
   }
 
   async sendActions(): Promise<void> {

@@ -1,18 +1,18 @@
 import { isEditable } from '@site-audit/core';
-import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Settings } from '../account/settings';
 import { isFailure } from '../api/apiError';
 import { recordSyncTime } from '../store/accounts';
 import type { ActionKey } from '../store/actions';
 import { listQueuedAudits } from '../store/auditQueries';
+import { skipWaits } from '../store/queue';
 import { prepareResend, prepareRetry } from '../store/syncOutcomes';
 import { LostRequests } from './lostRequests';
 import { RetryTimers } from './retryTimers';
 import { SyncPass, type SyncParts } from './syncPass';
 import { createSyncState, NOTHING_SENT } from './syncState';
 
-const FAILED_PASS = 'failed pass';
+const STORAGE_RETRY_MILLISECONDS = 60_000;
 
 /** Decides when the queue is walked. The foreground and the background task share it, so no item is sent twice at once. */
 export class SyncEngine {
@@ -22,8 +22,8 @@ export class SyncEngine {
   private unsubscribers: (() => void)[] | null = null;
   private draining: Promise<void> | null = null;
   private pass: AbortController | null = null;
-  /** The urgent audits of the pass that is to come; null when none is asked for. */
-  private requested: Set<string> | null = null;
+  private isPassWanted = false;
+  private cancelStorageRetry?: () => void;
   private holds: { auditId: string }[] = [];
 
   constructor(private readonly parts: SyncParts & { settings: Settings }) {
@@ -58,12 +58,16 @@ export class SyncEngine {
     this.interrupt();
     await this.draining;
     this.timers.clearAll();
+    this.cancelStorageRetry?.();
     this.state.setState({ mobileDataOnce: [] });
   }
 
   /** Sends whatever is due. Resolves when the engine is idle, and never rejects: failures are kept on the queue. */
   run(): Promise<void> {
-    return this.request([]);
+    if (!this.unsubscribers) return Promise.resolve();
+    this.isPassWanted = true;
+    // Begun a moment later, so that a listener which asks for a run finds this one and starts no second.
+    return (this.draining ??= Promise.resolve().then(() => this.drain()));
   }
 
   /** For the background task, whose time the system can end at any moment. */
@@ -126,9 +130,12 @@ export class SyncEngine {
     this.state.setState({ prompting: false });
   }
 
-  private sendNow(auditIds: string[]): Promise<void> {
+  /** A tap ends these audits' waits and present holds, so a lost signal or a sign-in on the way doesn't undo it. */
+  private async sendNow(auditIds: string[]): Promise<void> {
+    await this.parts.store.write((scope) => skipWaits(scope, auditIds));
+    this.setHolds(this.holds.filter(({ auditId }) => !auditIds.includes(auditId)));
     this.state.setState({ signInNeeded: false });
-    return this.request(auditIds);
+    await this.run();
   }
 
   private setHolds(holds: SyncEngine['holds']): void {
@@ -158,30 +165,24 @@ export class SyncEngine {
   }
 
   private interrupt(): void {
-    this.requested = null;
+    this.isPassWanted = false;
     this.pass?.abort();
-  }
-
-  private request(urgent: string[]): Promise<void> {
-    if (!this.unsubscribers) return Promise.resolve();
-    this.requested = new Set([...(this.requested ?? []), ...urgent]);
-    // Begun a moment later, so that a listener which asks for a run finds this one and starts no second.
-    return (this.draining ??= Promise.resolve().then(() => this.drain()));
   }
 
   private async drain(): Promise<void> {
     const { state, timers, lostRequests, parts } = this;
-    // Once sending begins there is no Reopen to keep usable, and a hold would only stop the audit from resuming.
-    const onSending = (auditId: string) => this.setHolds(this.holds.filter((hold) => hold.auditId !== auditId));
-    state.setState({ running: true });
-    while (this.requested) {
-      const urgent = this.requested;
-      this.requested = null;
+    while (this.isPassWanted) {
+      this.isPassWanted = false;
       this.pass = new AbortController();
-      await new SyncPass({ ...parts, state, timers, lostRequests, urgent, onSending, signal: this.pass.signal })
-        .run()
-        // Only the device's storage can fail a whole pass, and then there is nowhere to record it.
-        .catch(() => timers.isOver(FAILED_PASS, addMinutes(parts.device.clock.now(), 1)));
+      this.cancelStorageRetry?.();
+      state.setState({ running: true, storageFailed: false });
+      try {
+        await new SyncPass({ ...parts, state, timers, lostRequests, signal: this.pass.signal }).run();
+      } catch {
+        // Only the device's storage can fail a whole pass, and then there is nowhere on disk to record it.
+        state.setState({ storageFailed: true });
+        this.cancelStorageRetry = parts.device.clock.after(STORAGE_RETRY_MILLISECONDS, () => void this.run());
+      }
     }
     this.draining = null;
     state.setState({ running: false, sent: NOTHING_SENT });

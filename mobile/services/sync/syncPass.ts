@@ -11,9 +11,10 @@ import { listQueue, type QueueItem } from '../store/queue';
 import { readQueuedAudits, type QueuedAudit } from '../store/queuedAudits';
 import type { Store } from '../store/store';
 import { beginSending, excuseAttempt, failAudit } from '../store/syncOutcomes';
-import { AuditSender, INTERRUPTED } from './auditSender';
+import { AuditSender } from './auditSender';
 import type { LostRequests } from './lostRequests';
 import type { RetryTimers } from './retryTimers';
+import { INTERRUPTED } from './setbacks';
 import { trackSending, type SyncState } from './syncState';
 import { mayUploadPhotos, waitOf } from './waiting';
 
@@ -29,9 +30,6 @@ export interface PassContext extends SyncParts {
   timers: RetryTimers;
   lostRequests: LostRequests;
   signal: AbortSignal;
-  /** Audits that the auditor asked to go now. Each skips its wait once, and goes even while on screen. */
-  urgent: Set<string>;
-  onSending(auditId: string): void;
 }
 
 /** Sends all that is due, one audit after another. The engine runs one pass at a time. */
@@ -39,12 +37,11 @@ export class SyncPass {
   constructor(private readonly context: PassContext) {}
 
   async run(): Promise<void> {
-    const { store, urgent } = this.context;
+    const { store } = this.context;
     const failedEmails = await store.read(listFailedEmails);
     // A wait can end while another audit is being sent, so the queue is read until nothing in it is due.
     for (let due = await this.findDue(); due.length > 0; due = await this.findDue()) {
       for (const { audit } of due) await this.send(audit.id);
-      urgent.clear();
     }
     for (const action of failedEmails) if (!action.queued && !(await this.rereadEmail(action))) break;
   }
@@ -73,16 +70,14 @@ export class SyncPass {
 
   /** Asking also starts the timer of a wait that has none yet. */
   private isDue(queued: QueuedAudit): boolean {
-    const { state, device, timers, signal, urgent } = this.context;
+    const { state, device, timers, signal } = this.context;
     if (signal.aborted) return false;
-    const { id } = queued.audit;
     const wait = waitOf(queued, state.getState(), device.clock.now());
-    if (wait?.reason === 'backoff') return urgent.has(id) || timers.isOver(id, wait.until);
-    return !wait || (wait.reason === 'onScreen' && urgent.has(id));
+    return wait?.reason === 'backoff' ? timers.isOver(queued.audit.id, wait.until) : !wait;
   }
 
   private async send(auditId: string): Promise<void> {
-    const { store, api, device, state, tokens, timers, lostRequests, signal, onSending } = this.context;
+    const { store, api, device, state, tokens, timers, lostRequests, signal } = this.context;
     if (this.interruption()) return;
     // Asked before the audit is taken, so that an ended session leaves it ready and Reopen usable.
     await tokens.token().catch((error: unknown) => this.pauseIfUnauthorised(error));
@@ -90,11 +85,11 @@ export class SyncPass {
     const stage = await store.write(async (scope) => {
       const audit = await findAudit(scope, auditId);
       if (!audit || !this.isDue({ audit, items: await listQueue(scope, auditId) })) return null;
-      return audit.status === 'synced' ? 'actions' : (await beginSending(scope, auditId)) && 'report';
+      if (audit.status === 'synced') return 'actions';
+      return (await beginSending(scope, auditId)) ? 'report' : null;
     });
     if (!stage) return;
     timers.clear(auditId);
-    onSending(auditId);
     const sender = new AuditSender(
       {
         store,
@@ -127,11 +122,9 @@ export class SyncPass {
 
   private interruption(item?: QueueItem): string | null {
     const conditions = this.context.state.getState();
-    if (conditions.signInNeeded) return 'Your session has ended. Sign in, and sending will resume.';
-    if (conditions.connection === 'offline') return 'The connection was lost. Sending will resume when it returns.';
-    if (item?.kind === 'photo' && !mayUploadPhotos(conditions, item.auditId)) {
-      return 'Wi-Fi was lost. Sending will resume when it returns.';
-    }
+    if (conditions.signInNeeded) return 'Your session ended.';
+    if (conditions.connection === 'offline') return 'The connection was lost.';
+    if (item?.kind === 'photo' && !mayUploadPhotos(conditions, item.auditId)) return 'Its photos need Wi-Fi.';
     return this.context.signal.aborted ? INTERRUPTED : null;
   }
 

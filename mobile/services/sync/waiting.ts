@@ -15,7 +15,7 @@ export interface SyncConditions {
 }
 
 export type Wait =
-  | { reason: 'unready' | 'needsRetry' | 'offline' | 'signIn' | 'wifi' | 'onScreen' }
+  | { reason: 'unready' | 'needsRetry' | 'offline' | 'signIn' | 'wifi' | 'onScreen' | 'storage' }
   | { reason: 'backoff'; until: Date };
 
 export function mayUploadPhotos({ connection, wifiOnlyPhotos, mobileDataOnce }: SyncConditions, auditId: string) {

@@ -9,7 +9,7 @@ import { listSubjects } from '../../../services/store/downloads';
 import { listPhotos } from '../../../services/store/photos';
 import { listQueue } from '../../../services/store/queue';
 import { listTemplateChoices } from '../../../services/store/templates';
-import { waitOf } from '../../../services/sync/waiting';
+import { shownWaitOf } from '../../../services/sync/syncState';
 import type { TestDevice } from './device';
 
 /** What whoever is signed in does and sees on a device, through the same commands and queries as the screens. */
@@ -97,6 +97,6 @@ export class TestAuditor {
   /** Why the audit isn't being sent, as the Sync tab shows it. */
   async wait(auditId: string) {
     const queued = { audit: await this.audit(auditId), items: await this.queue(auditId) };
-    return waitOf(queued, this.device.workspace.sync.state.getState(), this.device.clock.now());
+    return shownWaitOf(queued, this.device.workspace.sync.state.getState(), this.device.clock.now());
   }
 }

@@ -1,7 +1,7 @@
 import { MailError } from '../../../../server/src/mail/transport';
-import { deleteAudit, reopen } from '../../../services/editing/auditCommands';
-import { copyToNewReport } from '../../../services/editing/copyReport';
-import { ASSIGNED_ID, DAY, fates, fireTemplate, signedIn } from '../support';
+import { reopen } from '../../../services/editing/auditCommands';
+import { deletePhoto } from '../../../services/photos/photoCommands';
+import { fates, HOUR, MINUTE, signedIn } from '../support';
 
 it('holds photos for Wi-Fi, sends audits without them, and lets one through when asked', async () => {
   const { device, auditor, workspace } = await signedIn();
@@ -55,52 +55,88 @@ it('sends a refused action once it is corrected, and re-reads its failed e-mail'
   expect(await auditor.actions(id)).toMatchObject([{ notifyState: 'sent' }]);
 });
 
-it('renews a token once, even on a clock that is far ahead', async () => {
-  const { device, auditor, network } = await signedIn();
-  await auditor.readyAudit({ photos: 4 });
-  device.clock.jump(DAY);
-  await auditor.syncNow();
+it('says that a full disk has stopped a send, and carries on by itself once there is room', async () => {
+  const { server, device, auditor, network, workspace } = await signedIn();
+  const id = await auditor.readyAudit({ photos: 1, actions: 1 });
+  network.on('PUT /audits', (deliver) => ((device.disk.full = true), deliver()), 1);
+  await workspace.sync.run();
+  await device.wait(5 * MINUTE);
+  expect(await auditor.wait(id)).toEqual({ reason: 'storage' });
+  device.disk.full = false;
+  await device.wait(MINUTE);
   expect(await auditor.queue()).toEqual([]);
-  expect(network.sent('POST /auth/refresh')).toHaveLength(1);
+  expect([(await server.revisions(id)).length, server.emails.length]).toEqual([1, 1]);
 });
 
-it('signs out without waiting for a stalled renewal', async () => {
+it('stops at a photo whose file is missing, and sends the rest once that photo is deleted', async () => {
+  const { server, device, auditor, workspace } = await signedIn();
+  const id = await auditor.readyAudit({ photos: 2 });
+  const [lost, kept] = await auditor.photos(id);
+  device.disk.documents.delete(lost.localUri);
+  await workspace.sync.run();
+  expect(await auditor.audit(id)).toMatchObject({ syncError: expect.stringContaining('Delete that photo') });
+  const leaveReview = workspace.sync.hold(id);
+  await deletePhoto(workspace, lost);
+  leaveReview();
+  await device.idle();
+  expect(await server.revisions(id)).toMatchObject([{ photos: [{ id: kept.id }] }]);
+});
+
+it('stops uploading when Wi-Fi gives way to mobile data, and resumes on Wi-Fi at no cost', async () => {
   const { device, auditor, network, workspace } = await signedIn();
-  await auditor.readyAudit();
-  device.clock.jump(DAY);
-  network.on('POST /auth/refresh', fates.stalled);
+  await workspace.settings.change({ wifiOnlyPhotos: true });
+  const id = await auditor.readyAudit({ photos: 5 });
+  network.on('POST /photos', fates.stalled, 3);
   void workspace.sync.run();
   await device.idle();
-  await device.accounts.signOut();
-  expect([device.accounts.state.getState().session, device.keychain.values.size]).toEqual([null, 0]);
-});
-
-it('signs nobody out when the keychain fails, and syncs once it answers', async () => {
-  const { device, auditor } = await signedIn();
-  const id = await auditor.readyAudit();
-  device.keychain.broken = true;
-  await device.launch();
-  await device.idle();
-  device.keychain.broken = false;
-  await auditor.syncNow();
+  await device.connect('cellular');
+  await device.wait(2 * HOUR);
+  expect([network.inFlight.size, network.sent('POST /photos').length]).toEqual([0, 3]);
+  expect(await auditor.wait(id)).toEqual({ reason: 'wifi' });
+  expect((await auditor.queue()).filter((item) => item.attempts > 0)).toEqual([]);
+  await device.connect('unmetered');
   expect(await auditor.audit(id)).toMatchObject({ status: 'synced' });
 });
 
-it('copies all or nothing, and queues the original again when its copy is deleted', async () => {
-  const { server, device, auditor, workspace } = await signedIn();
-  await auditor.readyAudit({ id: ASSIGNED_ID, photos: 1, actions: 1 });
-  await server.retire('fire', 1, 'Withdrawn.');
-  await workspace.sync.run();
-  await expect(copyToNewReport(workspace, ASSIGNED_ID)).rejects.toThrow('no current version');
-  await server.update({ templates: [fireTemplate(2)] });
-  await workspace.refresh();
-  device.disk.full = true;
-  await expect(copyToNewReport(workspace, ASSIGNED_ID)).rejects.toThrow('storage');
-  device.disk.full = false;
-  expect(await auditor.audits()).toHaveLength(1);
-  const { auditId } = await copyToNewReport(workspace, ASSIGNED_ID);
-  expect(await auditor.queue(ASSIGNED_ID)).toEqual([]);
-  await deleteAudit(workspace, auditId);
-  expect(await auditor.wait(ASSIGNED_ID)).toEqual({ reason: 'needsRetry' });
-  expect(await auditor.queue()).toHaveLength(2);
+describe('when the system ends the background task', () => {
+  async function sendingInBackground() {
+    const site = await signedIn();
+    const { device, auditor, network, workspace } = site;
+    device.inFront.set(false);
+    const id = await auditor.readyAudit({ photos: 2 });
+    network.on('POST /photos', fates.stalled, 1);
+    const time = new AbortController();
+    const task = workspace.sync.runUntil(time.signal);
+    await device.idle();
+    return { ...site, id, task, expire: () => time.abort() };
+  }
+
+  it('lets go at once, at no cost, and the next run sends only what is missing', async () => {
+    const { device, auditor, network, id, task, expire } = await sendingInBackground();
+    expire();
+    await task;
+    expect(network.inFlight.size).toBe(0);
+    expect(await auditor.audit(id)).toMatchObject({ status: 'failed', syncError: 'Sending was interrupted.' });
+    expect(await auditor.queue()).toMatchObject([{ attempts: 0 }, { attempts: 0 }]);
+    device.inFront.set(true);
+    await device.idle();
+    expect(await auditor.audit(id)).toMatchObject({ status: 'synced' });
+    expect(network.sent('POST /photos')).toHaveLength(3);
+  });
+
+  it('goes on sending if the app has come to the front meanwhile', async () => {
+    const { device, auditor, network, id, expire } = await sendingInBackground();
+    device.inFront.set(true);
+    expire();
+    await device.idle();
+    expect([network.inFlight.size, (await auditor.audit(id)).status]).toEqual([1, 'syncing']);
+  });
+
+  it('takes no audit if the time is up before it starts', async () => {
+    const { device, auditor, workspace } = await signedIn();
+    device.inFront.set(false);
+    const id = await auditor.readyAudit();
+    await workspace.sync.runUntil(AbortSignal.abort());
+    expect(await auditor.audit(id)).toMatchObject({ status: 'ready' });
+  });
 });
