@@ -12,6 +12,7 @@ export * from './numbers';
 export * from './records';
 export * from './schemas/actionForm';
 export * from './schemas/api';
+export * from './schemas/check';
 export * from './schemas/fields';
 export * from './schemas/records';
 export * from './scoring';

@@ -1,4 +1,4 @@
-import { errorReplySchema, isTransientStatus } from '@site-audit/core';
+import { checkStrictly, errorReplySchema, isTransientStatus } from '@site-audit/core';
 import type { Schema } from 'yup';
 
 import type { Device } from '../ports';
@@ -26,8 +26,7 @@ const timeFor = (bytes: number) => BASE_TIMEOUT_MILLISECONDS + bytes / SLOWEST_L
 
 /** Anything but the expected JSON, such as a Wi-Fi sign-in page, was not our server speaking. */
 export async function readJson<Reply>(response: Response, schema: Schema<Reply>): Promise<Reply> {
-  const body: unknown = await response.json();
-  return schema.validateSync(body, { strict: true });
+  return checkStrictly(schema, await response.json());
 }
 
 async function failureOf(response: Response): Promise<ApiError> {

@@ -1,4 +1,5 @@
 import {
+  checkStrictly,
   compileChecklist,
   templateSchema,
   TemplateError,
@@ -28,7 +29,7 @@ export const MISSING_TEMPLATE = 'Its checklist isn’t on this device. Refresh w
 
 function inspect(template: ListedTemplate): Pick<TemplateChoice, 'questionCount' | 'problem'> {
   try {
-    const checklist = compileChecklist(templateSchema.validateSync(template, { strict: true }));
+    const checklist = compileChecklist(checkStrictly(templateSchema, template));
     return { questionCount: checklist.items.length, problem: null };
   } catch (error) {
     if (!(error instanceof TemplateError || error instanceof ValidationError)) throw error;
