@@ -1,4 +1,4 @@
-import { isEditable } from '@site-audit/core';
+import { isEditable, nextTryAfter } from '@site-audit/core';
 
 import type { Settings } from '../account/settings';
 import { isFailure } from '../api/apiError';
@@ -12,8 +12,6 @@ import { RetryTimers } from './retryTimers';
 import { SyncPass, type SyncParts } from './syncPass';
 import { createSyncState, NOTHING_SENT } from './syncState';
 
-const STORAGE_RETRY_MILLISECONDS = 60_000;
-
 /** Decides when the queue is walked. The foreground and the background task share it, so no item is sent twice at once. */
 export class SyncEngine {
   readonly state = createSyncState();
@@ -23,6 +21,7 @@ export class SyncEngine {
   private draining: Promise<void> | null = null;
   private pass: AbortController | null = null;
   private isPassWanted = false;
+  private storageFailures = 0;
   private cancelStorageRetry?: () => void;
   private holds: { auditId: string }[] = [];
 
@@ -178,13 +177,21 @@ export class SyncEngine {
       state.setState({ running: true, storageFailed: false });
       try {
         await new SyncPass({ ...parts, state, timers, lostRequests, signal: this.pass.signal }).run();
+        this.storageFailures = 0;
       } catch {
-        // Only the device's storage can fail a whole pass, and then there is nowhere on disk to record it.
-        state.setState({ storageFailed: true });
-        this.cancelStorageRetry = parts.device.clock.after(STORAGE_RETRY_MILLISECONDS, () => void this.run());
+        this.backOffFromStorage();
       }
     }
     this.draining = null;
     state.setState({ running: false, sent: NOTHING_SENT });
+  }
+
+  /** Only the device's storage can fail a whole pass. Its attempts can't be recorded there, so they are counted here. */
+  private backOffFromStorage(): void {
+    const { clock } = this.parts.device;
+    const now = clock.now();
+    const wait = nextTryAfter(++this.storageFailures, now).getTime() - now.getTime();
+    this.cancelStorageRetry = clock.after(wait, () => void this.run());
+    this.state.setState({ storageFailed: true });
   }
 }

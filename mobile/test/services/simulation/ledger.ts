@@ -27,6 +27,7 @@ export class Ledger {
   readonly discarded = new Set<string>();
   /** Kept for later, because the app would take an error thrown at the wire for a network fault. */
   readonly leaks: string[] = [];
+  readonly meteredPhotos: string[] = [];
 
   constructor(private readonly disk: TestDisk) {}
 
@@ -62,12 +63,13 @@ export class Ledger {
     }
   }
 
-  noteLeaving = ({ line, id, json, body }: TestRequest) => {
+  noteLeaving({ line, id, json, body }: TestRequest, mayUploadPhotos: (auditId: string) => boolean) {
     if (!/^(PUT|POST \/photos)/.test(line)) return;
     const auditId = body instanceof FormData ? String(body.get('auditId')) : (json.auditId ?? id);
     this.left.add(auditId);
     if (!this.audits.get(auditId)?.isReady) this.leaks.push(line);
-  };
+    if (body instanceof FormData && !mayUploadPhotos(auditId)) this.meteredPhotos.push(id);
+  }
 
   private select<Row>(source: string, ...params: string[]) {
     return this.disk.database.prepare(`SELECT * FROM ${source}`).all(params) as Row[];

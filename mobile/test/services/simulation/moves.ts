@@ -1,16 +1,13 @@
 import { isEditable } from '@site-audit/core';
 
-import { fireTemplate } from '../../../../server/test/fixtures';
-import { deleteAction } from '../../../services/editing/actionCommands';
+import { deleteAction, resendEmail } from '../../../services/editing/actionCommands';
 import { deleteAudit, markReady, reopen } from '../../../services/editing/auditCommands';
-import { copyToNewReport } from '../../../services/editing/copyReport';
+import { copyToNewReport, isCopyable } from '../../../services/editing/copyReport';
 import { deletePhoto, typeCaption } from '../../../services/photos/photoCommands';
 import type { LocalAudit } from '../../../services/store/auditQueries';
 import { listSubjects } from '../../../services/store/downloads';
-import { DAY, HOUR, MINUTE } from '../support/clock';
-import { USERS, type World } from './world';
-
-type Move = (world: World) => unknown;
+import { EVENTS } from './events';
+import { USERS, type Move, type Moves, type World } from './world';
 
 const editable = (audit: LocalAudit) => isEditable(audit.status) && !audit.problem;
 const started = (audit: LocalAudit) => audit.status !== 'not_started';
@@ -21,6 +18,7 @@ const onAudit =
   (fits: (audit: LocalAudit) => boolean, command: (world: World, id: string) => Promise<unknown>): Move =>
   async (world) => {
     const { user, dice, auditor, ledger } = world;
+    let auditId: string | undefined;
     const choose = async () => {
       const audit = dice.pick((await auditor.audits()).filter(fits));
       auditId = audit?.id;
@@ -28,7 +26,6 @@ const onAudit =
       world.note(`  on ${audit.id}, ${audit.status}`);
       await command(world, audit.id);
     };
-    let auditId: string | undefined;
     await world.finish(choose());
     if (auditId) ledger.record(user, auditId);
   };
@@ -86,8 +83,8 @@ async function wholeAudit(world: World) {
   world.leaveReview();
 }
 
-/** What the auditor does, each with how often. */
-const AUDITOR: Record<string, [number, Move]> = {
+/** On a full disk these would land at some later time, which the ledger can't follow. So room is made first. */
+const EDITS: Moves = {
   'new report': [2, newReport],
   answer: [4, answer],
   'add photo': [3, addPhoto],
@@ -99,6 +96,11 @@ const AUDITOR: Record<string, [number, Move]> = {
       return workspace.autosave.flush(photo.auditId);
     }),
   ],
+  'whole audit': [12, wholeAudit],
+};
+
+const AUDITOR: Moves = {
+  ...EDITS,
   'delete photo': [3, onPhoto(started, deletePhoto)],
   'delete action': [
     2,
@@ -111,22 +113,36 @@ const AUDITOR: Record<string, [number, Move]> = {
   ],
   'delete audit': [2, onAudit(started, ({ device }, id) => deleteAudit(device.workspace, id))],
   'mark ready': [5, makeReady],
-  'whole audit': [9, wholeAudit],
   'leave Review': [4, (world) => world.leaveReview()],
   reopen: [4, onAudit(locked, ({ device }, id) => reopen(device.workspace, id))],
-  copy: [
-    3,
-    onAudit(
-      (audit) => audit.refused && !audit.replacedBy,
-      ({ device }, id) => copyToNewReport(device.workspace, id),
-    ),
-  ],
+  copy: [3, onAudit(isCopyable, ({ device }, id) => copyToNewReport(device.workspace, id))],
   retry: [
     5,
     onAudit(
       (audit) => locked(audit) && !audit.replacedBy,
       async (world, id) => void world.start(world.device.workspace.sync.retry(id)),
     ),
+  ],
+  resend: [
+    2,
+    onAudit(
+      (audit) => audit.failedEmails > 0,
+      async (world, id) => {
+        const action = (await world.auditor.actions(id)).find(({ notifyState }) => notifyState === 'failed');
+        if (action) void world.start(resendEmail(world.device.workspace, action));
+      },
+    ),
+  ],
+  'set Wi-Fi only': [
+    3,
+    (world) => world.finish(world.device.workspace.settings.change({ wifiOnlyPhotos: world.dice.chance(75) })),
+  ],
+  'send on mobile data': [
+    1,
+    onAudit(locked, async (world, id) => {
+      world.letThrough.add(id);
+      void world.start(world.device.workspace.sync.sendOnceOnMobileData(id));
+    }),
   ],
   'sync now': [3, (world) => void world.start(world.auditor.syncNow())],
   refresh: [1, (world) => void world.start(world.device.workspace.refresh())],
@@ -136,26 +152,6 @@ const AUDITOR: Record<string, [number, Move]> = {
   ],
   'sign out': [1, (world) => world.finish(world.device.accounts.signOut())],
   'switch user': [1, (world) => world.signIn(world.dice.pick(USERS))],
-};
-
-/** What happens to the auditor. */
-const EVENTS: Record<string, [number, Move]> = {
-  'time passes': [7, (world) => world.wait(world.dice.pick([5000, MINUTE, 6 * MINUTE, HOUR, 13 * HOUR]))],
-  'clock jumps': [2, ({ device, dice }) => device.clock.jump(dice.pick([-400 * DAY, -HOUR, HOUR, 400 * DAY]))],
-  'connection changes': [
-    4,
-    ({ device, dice }) => device.connection.set(dice.pick(['offline', 'cellular', 'unmetered', 'unmetered'] as const)),
-  ],
-  'app is killed': [2, ({ device }) => device.kill()],
-  'app will be killed': [3, ({ device, dice }) => device.killAfter(dice.below(80))],
-  'server restarts': [1, ({ server }) => server.restart()],
-  'checklist is replaced': [
-    1,
-    async (world) => {
-      await world.server.update({ templates: [fireTemplate(world.templateVersion + 1)] });
-      await world.server.retire('fire', world.templateVersion++, 'Withdrawn.');
-    },
-  ],
 };
 
 const MOVES = Object.entries({ ...AUDITOR, ...EVENTS }).flatMap(([name, [weight, move]]) =>
@@ -169,6 +165,7 @@ export async function makeMove(world: World) {
     await world.signIn(dice.pick(USERS));
   } else {
     world.note(name);
+    if (name in EDITS) world.device.disk.full = false;
     await move(world);
   }
   await wire.pass(dice.pick([0, 1, 1, 2, 5]));

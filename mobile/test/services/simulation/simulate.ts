@@ -1,10 +1,11 @@
+import { listFailedEmails } from '../../../services/store/actions';
 import { HOUR } from '../support/clock';
 import { TestServer } from '../support/server';
 import { checkArrived, checkNothingUnreadyLeft, checkNothingWaitsSilently, checkWhole } from './invariants';
 import { makeMove } from './moves';
 import { USERS, World } from './world';
 
-const MOVES_A_RUN = 40;
+const MOVES_A_RUN = 50;
 /** Far more requests than a run has work for, so reaching it means that the app sends in a loop. */
 const MOST_REQUESTS = 1000;
 
@@ -34,12 +35,24 @@ async function leaveAlone(world: World) {
   }
 }
 
+/** The server retries the others by itself, and the next sync learns of that. */
+async function resendRefusedEmails(world: World) {
+  const { store, sync } = world.device.workspace;
+  await world.finish(sync.run());
+  for (const action of await store.read(listFailedEmails)) {
+    if (action.permanent) await world.finish(sync.resendEmail(action));
+  }
+}
+
 async function recover(world: World) {
-  const { device, auditor, wire } = world;
+  const { device, server, auditor, wire } = world;
   world.note('faults stop');
   wire.faultPercent = 0;
   device.killAfter(Infinity);
+  device.disk.full = false;
+  server.mailFault = null;
   device.connection.set('unmetered');
+  device.inFront.set(true);
   world.leaveReview();
   for (const user of new Set([world.user ?? USERS[0], ...USERS])) {
     if (world.user !== user) await world.signIn(user);
@@ -50,6 +63,7 @@ async function recover(world: World) {
       await world.finish(device.workspace.sync.retry(id));
     }
     await leaveAlone(world);
+    await resendRefusedEmails(world);
     await checkArrived(world);
   }
   checkNothingUnreadyLeft(world);

@@ -3,7 +3,7 @@ import { fates, type Fate, type TestNetwork } from '../support/network';
 import type { TestRequest } from '../support/server';
 import type { Dice } from './dice';
 
-const FAULTS: Record<string, Fate> = {
+export const NETWORK_FAULTS: Record<string, Fate> = {
   dropped: fates.dropped,
   'reply lost': fates.replyLost,
   duplicated: fates.duplicated,
@@ -27,6 +27,7 @@ export class Wire {
 
   constructor(
     network: TestNetwork,
+    private readonly faults: Record<string, Fate>,
     private readonly dice: Dice,
     private readonly note: (event: string) => void,
     onLeaving: (request: TestRequest) => void,
@@ -44,9 +45,9 @@ export class Wire {
     await settle();
     for (let passed = 0; passed < count && this.held.length > 0; passed++) {
       const [{ request, meet }] = this.held.splice(this.dice.below(this.held.length), 1);
-      const fault = this.dice.chance(this.faultPercent) ? this.dice.pick(Object.keys(FAULTS)) : null;
+      const fault = this.dice.chance(this.faultPercent) ? this.dice.pick(Object.keys(this.faults)) : null;
       this.note(`  ${request.line}: ${fault ?? 'delivered'}`);
-      await meet(fault ? FAULTS[fault] : fates.delivered);
+      await meet(fault ? this.faults[fault] : fates.delivered);
       await settle();
     }
   }

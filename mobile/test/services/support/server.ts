@@ -1,6 +1,8 @@
 import { buildApp } from '../../../../server/src/app';
 import { retireTemplate } from '../../../../server/src/commands/retire';
+import { separateCommits } from '../../../../server/src/db/commits';
 import { importOrganisation } from '../../../../server/src/import/importOrganisation';
+import { MAIL_TIMINGS } from '../../../../server/src/mail/mailOptions';
 import type { MailError, MailMessage } from '../../../../server/src/mail/transport';
 import { memoryServices, type MemoryServices } from '../../../../server/src/standIn/memoryServices';
 import { NOW, organisationFile } from '../../../../server/test/fixtures';
@@ -27,6 +29,7 @@ export class TestServer {
   readonly emails: MailMessage[] = [];
   /** While set, the mail server refuses everything with it. */
   mailFault: MailError | null = null;
+  private process: { stepsLeft: number };
 
   /** `source` is an import file, or what `services.snapshot()` gave. */
   static async start(source: object | Buffer = organisationFile()) {
@@ -41,12 +44,32 @@ export class TestServer {
   /** Keeps the data and nothing else. */
   async restart() {
     await this.app?.close();
+    const process = (this.process = { stepsLeft: Infinity });
+    const step = <Value>(value: Value) => {
+      if (process.stepsLeft-- <= 0) throw new Error('The server was killed.');
+      return value;
+    };
     const send = async (message: MailMessage) => {
-      if (this.mailFault) throw this.mailFault;
+      if (step(this.mailFault)) throw this.mailFault;
       this.emails.push(message);
     };
-    this.app = buildApp(this.services, { mail: { transport: { send }, timings: { sweepMs: 0 } } });
+    const db = this.services.db.withPlugin({
+      transformQuery: ({ node }) => step(node),
+      transformResult: async ({ result }) => step(result),
+    });
+    const services = { ...this.services, db, commit: separateCommits(db) };
+    // However busy the machine is, no send counts as a stall, so that a run repeats exactly.
+    const timings = { sweepMs: 0, briefReplyMs: MAIL_TIMINGS.replyMs };
+    this.app = buildApp(services, { mail: { transport: { send }, timings } });
     await this.app.ready();
+  }
+
+  /**
+   * Kills the server after this many more steps, until `restart`. A step is the start or the end of a query, or an
+   * e-mail. Its open transaction is rolled back, and it does nothing more.
+   */
+  killAfter(steps: number) {
+    this.process.stepsLeft = steps;
   }
 
   async close() {

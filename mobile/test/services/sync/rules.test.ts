@@ -1,7 +1,7 @@
 import { MailError } from '../../../../server/src/mail/transport';
 import { reopen } from '../../../services/editing/auditCommands';
 import { deletePhoto } from '../../../services/photos/photoCommands';
-import { fates, HOUR, MINUTE, signedIn } from '../support';
+import { fates, HOUR, signedIn } from '../support';
 
 it('holds photos for Wi-Fi, sends audits without them, and lets one through when asked', async () => {
   const { device, auditor, workspace } = await signedIn();
@@ -55,15 +55,16 @@ it('sends a refused action once it is corrected, and re-reads its failed e-mail'
   expect(await auditor.actions(id)).toMatchObject([{ notifyState: 'sent' }]);
 });
 
-it('says that a full disk has stopped a send, and carries on by itself once there is room', async () => {
+it('says that a full disk has stopped a send, backs off, and carries on by itself once there is room', async () => {
   const { server, device, auditor, network, workspace } = await signedIn();
   const id = await auditor.readyAudit({ photos: 1, actions: 1 });
-  network.on('PUT /audits', (deliver) => ((device.disk.full = true), deliver()), 1);
+  network.on('PUT /actions', (deliver) => ((device.disk.full = true), deliver()), 1);
   await workspace.sync.run();
-  await device.wait(5 * MINUTE);
+  await device.wait(HOUR);
+  expect(network.sent('PUT /actions')).toHaveLength(4);
   expect(await auditor.wait(id)).toEqual({ reason: 'storage' });
   device.disk.full = false;
-  await device.wait(MINUTE);
+  await device.wait(HOUR);
   expect(await auditor.queue()).toEqual([]);
   expect([(await server.revisions(id)).length, server.emails.length]).toEqual([1, 1]);
 });
