@@ -14,6 +14,25 @@ const ENTRY = `
   import * as claim from './storageClaim';
   window.device = { ...files, ...images, ...pdf, ...library, ...secrets, ...claim };`;
 
+const SQLITE = path.join(__dirname, '../node_modules/expo-sqlite/web/wa-sqlite');
+
+/** Runs SQL on the storage that expo-sqlite's worker is given, and answers with the last row or the error. */
+const SQLITE_WORKER = `
+  import { Factory } from ${JSON.stringify(`${SQLITE}/sqlite-api`)};
+  import load from ${JSON.stringify(`${SQLITE}/wa-sqlite`)};
+  import { AccessHandlePoolVFS } from './sqliteStorage.web.js';
+  const opening = load({ locateFile: () => '/sqlite.wasm' }).then(async (module) => {
+    const sqlite = Factory(module);
+    sqlite.vfs_register(await AccessHandlePoolVFS.create('test', module), true);
+    return [sqlite, await sqlite.open_v2('test.db')];
+  });
+  onmessage = async ({ data: source }) => {
+    const [sqlite, database] = await opening;
+    let last;
+    await sqlite.exec(database, source, (row) => (last = row)).catch(({ message }) => (last = message));
+    postMessage(last);
+  };`;
+
 async function bundle(contents: string) {
   const { outputFiles } = await build({
     stdin: { contents, resolveDir: path.join(__dirname, '../mobile/services/device') },
@@ -27,17 +46,21 @@ async function bundle(contents: string) {
 // Answered by the route below, so nothing listens here. Browsers count localhost as secure.
 const HOME = 'http://localhost/';
 
-test.beforeEach(async ({ context, page }) => {
+async function openHome(page) {
   const site = {
     '/': { contentType: 'text/html', body: '<title>Site Audit</title><body><script src="/device"></script>' },
     '/device': await bundle(ENTRY),
+    '/sqliteWorker': await bundle(SQLITE_WORKER),
+    '/sqlite.wasm': { contentType: 'application/wasm', path: `${SQLITE}/wa-sqlite.wasm` },
     '/imageWorker.web': await bundle("import './imageWorker.web';"),
   };
-  await context.route(`${HOME}**`, (route) =>
-    route.fulfill(site[new URL(route.request().url()).pathname] ?? { status: 404 }),
-  );
+  await page
+    .context()
+    .route(`${HOME}**`, (route) => route.fulfill(site[new URL(route.request().url()).pathname] ?? { status: 404 }));
   await page.goto(HOME);
-});
+}
+
+test.beforeEach(({ page }) => openHome(page));
 
 /** Picks the files, then resizes and stores each. A file that fails gives null. */
 async function addPhotos(page, contents: Buffer[]) {
@@ -95,12 +118,46 @@ test("a stored file keeps one address, through being resized, until it's removed
   expect([await loads(uri), await uriOf()]).toEqual([false, null]);
 });
 
+test('the database reports a full disk each time, and is whole once there is room', async ({
+  playwright,
+  launchOptions,
+  channel,
+}) => {
+  // Only a profile on disk throws when it is full. The usual one, in memory, makes a short write.
+  const context = await playwright.chromium.launchPersistentContext('', { ...launchOptions, channel });
+  const page = await context.newPage();
+  await openHome(page);
+  const worker = await page.evaluateHandle(() => new Worker('/sqliteWorker'));
+  const run = (source: string, times = 1) =>
+    worker.evaluate(
+      async (worker, [source, times]) => {
+        const replies = new Set();
+        for (let count = 0; count < times; count++) {
+          worker.postMessage(source);
+          replies.add(await new Promise((resolve) => (worker.onmessage = ({ data }) => resolve(data))));
+        }
+        return [...replies];
+      },
+      [source, times],
+    );
+  const GROW = 'INSERT INTO notes VALUES (zeroblob(1100000))';
+  await run(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; CREATE TABLE notes (body); ${GROW}`);
+
+  const browser = await context.newCDPSession(page);
+  const { origin } = new URL(HOME);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  expect(await run(GROW, 20)).toEqual([expect.stringContaining('disk is full')]);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  expect(await run(`${GROW}; SELECT count(*), (SELECT * FROM pragma_integrity_check) FROM notes`)).toEqual([[2, 'ok']]);
+  await context.close();
+});
+
 test('a second tab is refused until the first closes, and a reload is not', async ({ page, context }) => {
   const claim = (tab) =>
     tab.evaluate(() =>
       device.claimStorage().then(
         () => 'claimed',
-        ({ name }) => name,
+        ({ message }) => message,
       ),
     );
   await claim(page);
@@ -108,7 +165,7 @@ test('a second tab is refused until the first closes, and a reload is not', asyn
   expect(await claim(page)).toBe('claimed');
   const second = await context.newPage();
   await second.goto(HOME);
-  expect(await claim(second)).toBe('AlreadyOpenError');
+  expect(await claim(second)).toMatch('already open in another tab');
   await page.close();
   expect(await claim(second)).toBe('claimed');
 });

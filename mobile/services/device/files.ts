@@ -21,17 +21,33 @@ let stagedCount = 0;
 /** Fills a file in the cache first, so that a crash or a full disk never leaves half a file at `path`. */
 async function stage(path: string, fill: (staged: File) => void | Promise<void>): Promise<void> {
   const staged = new File(Paths.cache, `staged-${stagedCount++}`);
-  await fill(staged);
-  await moveIntoPlace(staged, path);
+  try {
+    await fill(staged);
+    await moveIntoPlace(staged, path);
+  } catch (error) {
+    // Half a file would hold the last of the room, which saving an answer needs.
+    if (staged.exists) staged.delete();
+    throw error;
+  }
+}
+
+const copyIntoPlace = (source: File, path: string) => stage(path, (staged) => source.copy(staged, { overwrite: true }));
+
+/** Android writes as much as fits, and throws only when nothing does. */
+function writeWhole(file: File, content: Uint8Array): void {
+  file.write(content);
+  if (file.size < content.length) throw new Error('No space was left for the whole file.');
 }
 
 export const files: FileStore = {
   async adopt(temporaryUri, path) {
-    await moveIntoPlace(new File(temporaryUri), path);
+    // For a pick of unknown type Android gives the user's own document, which a move would try to delete.
+    const take = temporaryUri.startsWith('file:') ? moveIntoPlace : copyIntoPlace;
+    await take(new File(temporaryUri), path);
     return { path, bytes: stored(path).size };
   },
-  write: (path, content) => stage(path, (staged) => staged.write(content)),
-  copy: (fromPath, toPath) => stage(toPath, (staged) => stored(fromPath).copy(staged, { overwrite: true })),
+  write: (path, content) => stage(path, (staged) => writeWhole(staged, content)),
+  copy: (fromPath, toPath) => copyIntoPlace(stored(fromPath), toPath),
   remove: async (path) => existing(path)?.delete(),
   async list(folder) {
     const directory = new Directory(Paths.document, folder);

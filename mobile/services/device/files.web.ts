@@ -2,7 +2,7 @@ import { del, get, promisifyRequest, set } from 'idb-keyval';
 
 import type { FileStore } from '../ports';
 import { createDurableStore } from './indexedStore.web';
-import { discardIfTemporary, readUri } from './temporaryFiles.web';
+import { discardTemporaryFile, readUri } from './temporaryFiles.web';
 
 // Values are Blobs, which IndexedDB hands over as references: reading a record does not load its content.
 const store = createDurableStore('site-audit-files');
@@ -34,7 +34,7 @@ export const files: FileStore = {
   async adopt(temporaryUri, path) {
     const content = await readUri(temporaryUri);
     await save(path, content);
-    discardIfTemporary(temporaryUri);
+    discardTemporaryFile(temporaryUri);
     return { path, bytes: content.size };
   },
   write: (path, content) => save(path, new Blob([content.slice()])),

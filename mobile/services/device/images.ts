@@ -1,8 +1,18 @@
 import { Mutex } from 'async-mutex';
-import { File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { ImageProcessor, ImageSize } from '../ports';
+
+/** Android reports success for a JPEG that a full disk cut short, so its closing marker has the last word. */
+async function saveWhole(image: ImageRef, quality: number): Promise<string> {
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  const file = new File(uri);
+  const bytes = await file.bytes();
+  if (bytes.at(-2) === 0xff && bytes.at(-1) === 0xd9) return uri;
+  file.delete();
+  throw new Error('No space was left for the whole image.');
+}
 
 async function saveCopies(sourceUri: string, sizes: readonly ImageSize[]): Promise<string[]> {
   const context = ImageManipulator.manipulate(sourceUri);
@@ -19,7 +29,7 @@ async function saveCopies(sourceUri: string, sizes: readonly ImageSize[]): Promi
         image.release();
         image = smaller;
       }
-      uris.push((await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri);
+      uris.push(await saveWhole(image, quality));
     }
     return uris;
   } finally {
@@ -28,21 +38,8 @@ async function saveCopies(sourceUri: string, sizes: readonly ImageSize[]): Promi
   }
 }
 
-/** The camera and the picker leave a full-size copy in the cache, which would pile up over a day's photos. */
-function discardIfTemporary(uri: string): void {
-  if (!uri.startsWith(Paths.cache.uri)) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
-
 export function createImageProcessor(): ImageProcessor {
   // Images decode at full size, and two at once can exhaust a phone's memory.
   const oneAtATime = new Mutex();
-  return {
-    async resize(sourceUri, sizes) {
-      const uris = await oneAtATime.runExclusive(() => saveCopies(sourceUri, sizes));
-      discardIfTemporary(sourceUri);
-      return uris;
-    },
-  };
+  return { resize: (sourceUri, sizes) => oneAtATime.runExclusive(() => saveCopies(sourceUri, sizes)) };
 }

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { ImageProcessor } from '../ports';
 import type { ResizeReply, ResizeRequest } from './imageWorker.web';
-import { createTemporaryFile, discardIfTemporary, readUri } from './temporaryFiles.web';
+import { createTemporaryFile, readUri } from './temporaryFiles.web';
 
 function startWorker() {
   const worker = new Worker(new URL('./imageWorker.web', window.location.href));
@@ -30,7 +30,6 @@ export function createImageProcessor(): ImageProcessor {
         if (worker.broken) worker = startWorker();
         const reply = await worker.ask({ source, sizes });
         if ('failure' in reply) throw new Error(reply.failure);
-        discardIfTemporary(sourceUri);
         return reply.copies.map(createTemporaryFile);
       }),
   };

@@ -13,8 +13,6 @@ import { preferences } from './preferences';
 import { secrets } from './secrets';
 import { claimStorage } from './storageClaim';
 
-export { AlreadyOpenError } from './alreadyOpenError';
-
 const clock: Clock = {
   now: () => new Date(),
   after(milliseconds, callback) {

@@ -19,7 +19,8 @@ function print(html: string): Promise<{ uri: string }> {
       () => reject(new Error('Making the PDF took too long. Close other apps and try again.')),
       PRINT_TIMEOUT_MS,
     );
-    printToFileAsync({ html, ...A4 })
+    // Android would otherwise enlarge the report's text by the phone's own font setting.
+    printToFileAsync({ html, ...A4, textZoom: 100 })
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
   });

@@ -1,8 +1,8 @@
-import { AlreadyOpenError } from './alreadyOpenError';
 import { onceUntilFailure } from './onceUntilFailure';
 
 /** On a reload, the page that is leaving may hold the lock for a moment longer. */
 const LOCK_WAIT_MS = 3000;
+const ALREADY_OPEN = 'Site Audit is already open in another tab. Close that tab, then try again.';
 
 function lockUntilPageCloses(): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -12,7 +12,7 @@ function lockUntilPageCloses(): Promise<void> {
         resolve();
         return new Promise<never>(() => {});
       })
-      .catch((error: unknown) => reject(signal.aborted ? new AlreadyOpenError() : error));
+      .catch((error: unknown) => reject(signal.aborted ? new Error(ALREADY_OPEN) : error));
   });
 }
 

@@ -7,12 +7,12 @@ export function createTemporaryFile(content: Blob): string {
   return uri;
 }
 
-/** Also reads the camera's data URLs and the addresses of stored files. */
+/** Also reads the addresses of stored files. */
 export async function readUri(uri: string): Promise<Blob> {
   return temporaryFiles.get(uri) ?? (await fetch(uri)).blob();
 }
 
-/** Leaves every other address alone, since an image on screen may be showing it. */
-export function discardIfTemporary(uri: string): void {
-  if (temporaryFiles.delete(uri)) URL.revokeObjectURL(uri);
+export function discardTemporaryFile(uri: string): void {
+  temporaryFiles.delete(uri);
+  URL.revokeObjectURL(uri);
 }

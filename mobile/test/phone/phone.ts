@@ -32,7 +32,7 @@ function newState() {
       /** The files that the auditor chooses next. Null cancels, and a promise keeps the picker open. */
       selection: null as string[] | null | Promise<string[] | null>,
       /** What Android holds for an app that it ended under the picker. */
-      interrupted: null as string[] | 'error' | null,
+      interrupted: null as string[] | null,
       launches: [] as Record<string, unknown>[],
     },
     images: { unreleased: 0, decoding: 0, mostDecodingAtOnce: 0 },

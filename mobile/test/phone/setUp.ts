@@ -14,12 +14,11 @@ import { createPrint, createSharing } from './fakes/printing';
 import { createSqlite } from './fakes/sqlite';
 import { createAppState, createBackgroundTask, createHaptics, createLinking, createTaskManager } from './fakes/system';
 import { createDateTimePicker, createListMeasurements, createWebView } from './fakes/views';
-import { discardPhone, platform, takeNewPhone } from './phone';
+import { discardPhone, takeNewPhone } from './phone';
 
 /** A file beside a package's entry point, which its `exports` may hide. */
 const inside = (name: string, file: string) => path.join(path.dirname(require.resolve(name)), file);
-const fakeDefault = (file: string, create) =>
-  jest.doMock(file, () => ({ __esModule: true, default: create(platform) }));
+const fakeDefault = (file: string, create) => jest.doMock(file, () => ({ __esModule: true, default: create() }));
 
 fakeDefault(inside('expo-sqlite', 'ExpoSQLite'), createSqlite);
 fakeDefault(inside('expo-file-system', 'ExpoFileSystem'), createFileSystem);
@@ -43,7 +42,7 @@ jest.doMock('expo-linking', createLinking);
 jest.doMock('expo-crypto', () => ({ randomUUID }));
 jest.doMock(inside('expo-sqlite', 'SQLiteDevToolsClient'), () => ({}));
 jest.doMock('react-native-webview', createWebView);
-jest.doMock('@react-native-community/datetimepicker', () => createDateTimePicker(platform));
+jest.doMock('@react-native-community/datetimepicker', createDateTimePicker);
 jest.doMock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.doMock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

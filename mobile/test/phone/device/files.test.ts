@@ -40,6 +40,7 @@ test('a full disk leaves the old content whole and no half copy', async () => {
   await expect(files.copy('a/logo', 'a/copy')).rejects.toThrow('No space');
   expect(await files.list('a')).toEqual([{ path: 'a/logo', bytes: 8 }]);
   expect(await contentAt(files, 'a/logo')).toBe('old logo');
+  expect(phone.filesIn(phone.cache())).toEqual([]);
 });
 
 test('a missing file is null, and only copying it is an error', async () => {

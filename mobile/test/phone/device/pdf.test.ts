@@ -8,7 +8,7 @@ afterEach(() => jest.useRealTimers());
 test('the report is printed on A4 and shared as a PDF under its name', async () => {
   const anchor = { x: 700, y: 20, width: 44, height: 44 };
   await load('pdf').sharePdf({ html: '<p>Report</p>', fileName: 'North warehouse 2027-01-15', anchor });
-  expect(phone.printer.jobs).toMatchObject([{ width: 595, height: 842 }]);
+  expect(phone.printer.jobs).toMatchObject([{ width: 595, height: 842, textZoom: 100 }]);
   expect(phone.shared).toMatchObject([
     {
       name: 'North warehouse 2027-01-15.pdf',

@@ -1,7 +1,16 @@
 // One run of the app. When it ends, its timers stop and its native calls never answer, as after a kill.
+import { setMaxListeners } from 'node:events';
+
 import { systemEvents } from '../phone';
 
-let running = new AbortController();
+function newRun() {
+  const run = new AbortController();
+  // Each request and each database listens for the end.
+  setMaxListeners(0, run.signal);
+  return run;
+}
+
+let running = newRun();
 const timers = new Set<NodeJS.Timeout>();
 
 export function trackTimers() {
@@ -22,7 +31,7 @@ export const cutOffApp = () => running.abort();
 /** Nothing is flushed or warned, and modules load afresh afterwards. The phone keeps its data. */
 export function killApp() {
   cutOffApp();
-  running = new AbortController();
+  running = newRun();
   systemEvents.removeAllListeners();
   timers.forEach(clearTimeout);
   timers.clear();

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 import { currentRun, nativeCall, nativeCalls } from './appProcess';
 import { writeToCache } from './fileSystem';
 
@@ -10,7 +10,7 @@ function permission() {
   return { status, granted: status === 'granted', canAskAgain: status !== 'denied' || canAskAgain, expires: 'never' };
 }
 
-export function createCameraManager(platform: string) {
+export function createCameraManager() {
   return nativeCalls({
     getCameraPermissionsAsync: permission,
     requestCameraPermissionsAsync() {
@@ -41,8 +41,8 @@ export function createCameraPreview() {
     componentDidMount = nativeCall(() => {
       const { mountError, permission } = phone.camera;
       this.ready = !mountError && permission === 'granted';
-      if (this.ready) this.props.onCameraReady?.();
-      else if (mountError) this.props.onMountError?.({ nativeEvent: { message: mountError } });
+      if (mountError) this.props.onMountError?.({ nativeEvent: { message: mountError } });
+      if (this.ready || platform === 'ios') this.props.onCameraReady?.();
     }, run);
 
     componentWillUnmount() {
@@ -51,6 +51,7 @@ export function createCameraPreview() {
 
     takePicture = nativeCall(async () => {
       if (!this.ready) throw new Error('Camera is not ready yet. Wait for onCameraReady.');
+      if (phone.disk.full && platform === 'ios') return { format: 'jpg' };
       const { scene } = phone.camera;
       return { uri: writeToCache('Camera', '.jpg', scene ? readFileSync(scene) : await plainPicture()), format: 'jpg' };
     }, run);

@@ -3,23 +3,29 @@ import * as fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 import { currentRun, nativeCall } from './appProcess';
 
 const toUri = (place: string) => pathToFileURL(place).href;
+const PROVIDER = 'content://documents';
+export const toContentUri = (place: string) => toUri(place).replace('file://', PROVIDER);
 const TYPES = { '.jpg': 'image/jpeg', '.jpeg': 'image/jpeg', '.png': 'image/png', '.pdf': 'application/pdf' };
 
-/** Leaves half the content behind on a full disk, as a real write does. */
-function writeFile(place: string, content) {
+/** Android does no more than this for an array of bytes, or for a bitmap that it compresses. */
+export function writeWhatFits(place: string, content) {
   fs.writeFileSync(place, phone.disk.full ? content.slice(0, content.length / 2) : content);
+}
+
+function writeFile(place: string, content) {
+  writeWhatFits(place, content);
   if (phone.disk.full) throw new Error('No space left on device');
 }
 
 /** Where the camera, the picker, the manipulator and the printer leave their output. */
-export function writeToCache(folder: string, extension: string, content) {
+export function writeToCache(folder: string, extension: string, content, write = writeFile) {
   const place = path.join(phone.cache(), folder, `${randomUUID()}${extension}`);
   fs.mkdirSync(path.dirname(place), { recursive: true });
-  writeFile(place, content);
+  write(place, content);
   return toUri(place);
 }
 
@@ -27,11 +33,11 @@ class Entry {
   constructor(public uri: string) {}
 
   get place() {
-    return path.resolve(fileURLToPath(this.uri));
+    return path.resolve(fileURLToPath(this.uri.replace(PROVIDER, 'file://')));
   }
 
   validatePath() {
-    if (!this.uri.startsWith('file://')) throw new Error(`URI is not absolute: ${this.uri}`);
+    if (platform === 'ios' && !this.uri.startsWith('file://')) throw new Error(`URI is not absolute: ${this.uri}`);
   }
 
   delete() {
@@ -56,12 +62,14 @@ export function createFileSystem() {
       return TYPES[path.extname(this.place)] ?? null;
     }
     write(content) {
-      writeFile(this.place, content);
+      if (platform === 'android' && typeof content !== 'string') writeWhatFits(this.place, content);
+      else writeFile(this.place, content);
     }
     bytes = nativeCall(() => new Uint8Array(fs.readFileSync(this.place)), run);
     base64 = nativeCall(() => fs.readFileSync(this.place, 'base64'), run);
     copy = nativeCall((to, options) => writeFile(vacant(to, options), fs.readFileSync(this.place)), run);
     move = nativeCall((to, options) => {
+      if (this.uri.startsWith(PROVIDER)) throw new Error('Content provider file cannot be moved');
       fs.renameSync(this.place, vacant(to, options));
       this.uri = to.uri;
     }, run);

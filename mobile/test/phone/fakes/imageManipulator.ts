@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 import { currentRun, nativeCall } from './appProcess';
-import { writeToCache } from './fileSystem';
+import { writeToCache, writeWhatFits } from './fileSystem';
 
 const toPixels = (image) => image.raw().toBuffer({ resolveWithObject: true });
 const fromPixels = ({ data, info: { width, height, channels } }) => sharp(data, { raw: { width, height, channels } });
@@ -46,7 +46,8 @@ export function createImageManipulator() {
       const content = await fromPixels(this.pixels)
         .toFormat(format, { quality: Math.round(compress * 100) })
         .toBuffer();
-      const uri = writeToCache('ImageManipulator', format === 'jpeg' ? '.jpg' : `.${format}`, content);
+      const write = platform === 'android' ? writeWhatFits : undefined;
+      const uri = writeToCache('ImageManipulator', format === 'jpeg' ? '.jpg' : `.${format}`, content, write);
       return { uri, width: this.width, height: this.height };
     }, run);
   }

@@ -1,29 +1,36 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 import { nativeCalls } from './appProcess';
-import { writeToCache } from './fileSystem';
+import { toContentUri, writeToCache } from './fileSystem';
 
-/** Originals are copied to the cache unmeasured, and the limit is ignored, as some Android pickers do. */
-function toResult(selection: string[] | null) {
-  if (!selection) return { canceled: true, assets: null };
-  const copy = (file) => writeToCache('ImagePicker', path.extname(file), readFileSync(file));
-  return { canceled: false, assets: selection.map((file) => ({ uri: copy(file), width: 0, height: 0 })) };
+/** Originals are copied to the cache unmeasured. Android hands over a file of unknown type where it lies. */
+function toAsset(file: string) {
+  const extension = path.extname(file);
+  if (platform === 'android' && !extension) return { type: null, uri: toContentUri(file) };
+  return { uri: writeToCache('ImagePicker', extension, readFileSync(file)), width: 0, height: 0 };
 }
 
-export function createImagePicker(platform: string) {
+const toResult = (selection?: string[] | null) => ({ canceled: !selection, assets: selection?.map(toAsset) ?? null });
+
+export function createImagePicker() {
+  let isOpen = false;
   const everywhere = {
     async launchImageLibraryAsync(options) {
+      if (isOpen && platform === 'android') return toResult(null);
       phone.library.launches.push(options);
-      return toResult(await phone.library.selection);
+      isOpen = true;
+      const selection = await phone.library.selection;
+      isOpen = false;
+      // The picker stops at the limit, or Android's module drops the surplus afterwards.
+      return toResult(selection?.slice(0, options.selectionLimit || undefined));
     },
   };
   const onAndroid = {
     getPendingResultAsync() {
       const { interrupted } = phone.library;
       phone.library.interrupted = null;
-      if (interrupted === 'error') return { code: 'ERR_FAILED_TO_READ_FILE', message: 'Failed to read a file' };
       return interrupted && toResult(interrupted);
     },
   };

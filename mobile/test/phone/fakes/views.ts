@@ -1,4 +1,4 @@
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 
 /** A view that only holds its props, for tests to find by test id and fire events on. */
 function hostView(type: string, testID: string) {
@@ -14,7 +14,7 @@ export function createWebView() {
 }
 
 /** iOS shows a view: `fireEvent(view, 'valueChange', {}, date)`. Android shows `phone.dateDialog`. */
-export function createDateTimePicker(platform: string) {
+export function createDateTimePicker() {
   const closeWith = (report) => {
     phone.dateDialog = null;
     report();
