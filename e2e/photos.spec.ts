@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { asUpload, PhotoSheet } from './pages/photoSheet';
 import { ReviewPage } from './pages/review';
 import { storedPhotoFiles } from './storedPhotos';
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { organisationWith, template, yesNo } from './support/organisation';
 import { describeImage, ORIENTATIONS, orientedPhoto, UPRIGHT } from './testImages';
@@ -75,6 +76,24 @@ test('shots and picks stop at 20, and one message says what was left out', async
   await sheet.delete(1);
   await expect(sheet.dialog.getByRole('button', { name: 'Library' })).toBeEnabled();
   await expect.poll(async () => (await storedPhotoFiles(page)).length).toBe(38);
+});
+
+test('the camera shoots at full size, suits every layout, and is switched off on closing', async ({ page }) => {
+  await page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const open = mediaDevices.getUserMedia.bind(mediaDevices);
+    window.streams = [];
+    mediaDevices.getUserMedia = async (wishes) => (window.streams[window.streams.length] = await open(wishes));
+  });
+  const sheet = new PhotoSheet(page);
+  await sheet.takePhotos(1);
+  expect(await describeImage((await fullSized(page))[0].content)).toMatchObject({ width: 2048, height: 1536 });
+
+  await sheet.dialog.getByRole('button', { name: 'Camera', exact: true }).click();
+  await expect(sheet.camera.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await expectAccessible(page, 'camera');
+  await page.keyboard.press('Escape');
+  await expect.poll(() => page.evaluate(() => window.streams.some(({ active }) => active))).toBe(false);
 });
 
 test('a photo that meets the browser’s storage limit shows as Not saved until there is room', async ({

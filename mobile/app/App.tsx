@@ -3,6 +3,7 @@ import './global.css';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Appearance, Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -19,6 +20,8 @@ import { SignInScreen } from './auth/SignInScreen';
 import { RootNavigator } from './RootNavigator';
 
 void preventAutoHideAsync();
+// `userInterfaceStyle` in app.json binds only iOS. Android's date dialogs would follow the phone into dark mode.
+if (Platform.OS === 'android') Appearance.setColorScheme('light');
 
 export function App() {
   const fontsReady = useAppFonts();

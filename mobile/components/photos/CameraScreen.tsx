@@ -1,9 +1,8 @@
 import { LIMITS } from '@site-audit/core';
-import { CameraView } from 'expo-camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useState } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -18,11 +17,17 @@ import { DarkScreen } from './DarkScreen';
 import { StorageWarning } from './StorageWarning';
 import { IncomingThumbnail, Thumbnail } from './Thumbnail';
 import { useShutter } from './useShutter';
+import { Viewfinder } from './Viewfinder';
 import { countOfLimit, LIMIT_NOTE } from './wording';
 
 const LAST_SHOT_SIZE = 64;
 /** A camera that hangs must not trap the auditor. */
 const LONGEST_CLOSE_MILLISECONDS = 8000;
+
+const LAYOUTS = {
+  portrait: { frame: '', controls: 'w-full max-w-sheet flex-row self-center', first: '', last: 'items-end' },
+  landscape: { frame: 'flex-row', controls: 'flex-col-reverse', first: 'justify-end', last: '' },
+};
 
 interface CameraScreenProps {
   target: PhotoTarget;
@@ -34,19 +39,20 @@ interface CameraScreenProps {
 
 /** Stays open for as many shots as the question has room for. */
 export function CameraScreen({ target, questionLabel, photos, incoming, onClose }: CameraScreenProps) {
-  const { camera, taking, shoot } = useShutter(target);
+  const { lens, taking, shoot } = useShutter(target);
   const [status, setStatus] = useState<'starting' | 'ready' | 'broken'>('starting');
   const [torch, setTorch] = useState(false);
   const [closing, setClosing] = useState(false);
   const close = () => setClosing(true);
+  const { width, height } = useWindowDimensions();
+  const layout = width > height ? LAYOUTS.landscape : LAYOUTS.portrait;
 
-  // Taking the preview away cancels a shot on a phone, and in a browser leaves on a camera that is still starting.
-  const mustStay = taking || (Platform.OS === 'web' && status === 'starting');
+  // Taking the preview away cancels a shot.
   useEffect(() => {
     if (!closing) return;
-    const timer = setTimeout(onClose, mustStay ? LONGEST_CLOSE_MILLISECONDS : 0);
+    const timer = setTimeout(onClose, taking ? LONGEST_CLOSE_MILLISECONDS : 0);
     return () => clearTimeout(timer);
-  }, [closing, mustStay, onClose]);
+  }, [closing, taking, onClose]);
 
   const count = photos.length + incoming.length;
   const full = count >= LIMITS.photosPerQuestion;
@@ -70,42 +76,40 @@ export function CameraScreen({ target, questionLabel, photos, incoming, onClose 
           />
         }
       >
-        <View className="flex-1 overflow-hidden">
-          <CameraView
-            ref={camera}
-            facing="back"
-            ratio="4:3"
-            enableTorch={torch}
-            responsiveOrientationWhenOrientationLocked
-            // A browser reports ready after an error too.
-            onCameraReady={() => setStatus((before) => (before === 'broken' ? before : 'ready'))}
-            onMountError={() => setStatus('broken')}
-            style={StyleSheet.absoluteFill}
-          />
-          <View className="gap-2 p-[12px]">
-            {status === 'broken' && (
-              <Banner
-                tone="danger"
-                message="The camera didn’t start. Close any other app that uses it and try again, or add photos from the library."
-              />
-            )}
-            {full && <Banner message={LIMIT_NOTE} />}
-            <StorageWarning boxed />
+        <View className={`flex-1 ${layout.frame}`}>
+          <View className="flex-1 overflow-hidden">
+            <Viewfinder
+              ref={lens}
+              torch={torch}
+              // iOS reports ready after a failure too.
+              onReady={() => setStatus((before) => (before === 'broken' ? before : 'ready'))}
+              onFailure={() => setStatus('broken')}
+            />
+            <View className="gap-2 p-[12px]">
+              {status === 'broken' && (
+                <Banner
+                  tone="danger"
+                  message="The camera didn’t start. Close any other app that uses it and try again, or add photos from the library."
+                />
+              )}
+              {full && <Banner message={LIMIT_NOTE} />}
+              <StorageWarning boxed />
+            </View>
           </View>
-        </View>
-        <View className="w-full max-w-sheet flex-row items-center gap-[8px] self-center p-[16px]">
-          <View className="flex-1">
-            {lastIncoming ? (
-              <IncomingThumbnail photo={lastIncoming} size={LAST_SHOT_SIZE} onPress={close} />
-            ) : (
-              lastStored && (
-                <Thumbnail photo={lastStored} index={photos.length - 1} size={LAST_SHOT_SIZE} onPress={close} />
-              )
-            )}
-          </View>
-          <Shutter disabled={status !== 'ready' || full || closing} onPress={shoot} />
-          <View className="flex-1 items-end">
-            <Button variant="onPrimary" compact label="Done" busy={closing && mustStay} onPress={close} />
+          <View className={`items-center gap-[8px] p-[16px] ${layout.controls}`}>
+            <View className={`flex-1 ${layout.first}`}>
+              {lastIncoming ? (
+                <IncomingThumbnail photo={lastIncoming} size={LAST_SHOT_SIZE} onPress={close} />
+              ) : (
+                lastStored && (
+                  <Thumbnail photo={lastStored} index={photos.length - 1} size={LAST_SHOT_SIZE} onPress={close} />
+                )
+              )}
+            </View>
+            <Shutter disabled={status !== 'ready' || full || closing} onPress={shoot} />
+            <View className={`flex-1 ${layout.last}`}>
+              <Button variant="onPrimary" compact label="Done" busy={closing && taking} onPress={close} />
+            </View>
           </View>
         </View>
       </DarkScreen>

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarTitle, type BarTitleProps } from '@/components/ui/BarTitle';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { LIVE_ON_WEB, useAnnouncement } from '@/components/ui/useAnnouncement';
 
-interface DarkScreenProps {
-  title: string;
-  subtitle?: string;
+interface DarkScreenProps extends BarTitleProps {
   closeLabel: string;
   onClose: () => void;
   trailing?: ReactNode;
@@ -18,23 +17,15 @@ interface DarkScreenProps {
 /** The black, full-window frame of the camera and the viewer. */
 export function DarkScreen({ title, subtitle, closeLabel, onClose, trailing, children }: DarkScreenProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <View
       className="flex-1 bg-black"
       style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
-      <View className="flex-row items-center gap-[8px] p-[8px]">
+      <View aria-live={LIVE_ON_WEB} className="flex-row items-center gap-[8px] p-[8px]">
         <IconButton icon={X} tone="inverse" label={closeLabel} onPress={onClose} />
-        <View className="flex-1">
-          <Text variant="subtitle" tone="inverse" heading={2} aria-live="polite">
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="inverseMuted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <BarTitle title={title} subtitle={subtitle} />
         {trailing}
       </View>
       {children}

@@ -4,7 +4,7 @@ import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
-import { KeyboardFreeArea, ShrinkingScrollView } from './keyboard';
+import { KeyboardFreeArea, ShrinkingScrollView, useIsCrowdedByKeyboard } from './keyboard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useReportedBarHeight } from './useBarClearance';
@@ -35,6 +35,7 @@ export function Sheet({ visible, ...panel }: SheetProps) {
 function Panel({ onClose, title, titleDetail, subtitle, footer, fill, children }: Omit<SheetProps, 'visible'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const reportHeight = useReportedBarHeight();
+  const isCrowded = useIsCrowdedByKeyboard();
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: 120, useNativeDriver: Platform.OS !== 'web' }).start();
@@ -49,7 +50,7 @@ function Panel({ onClose, title, titleDetail, subtitle, footer, fill, children }
         <View
           pointerEvents="box-none"
           className="flex-1 items-center justify-end"
-          style={{ paddingTop: top + 24, paddingLeft: left, paddingRight: right }}
+          style={{ paddingTop: top + (isCrowded ? 0 : 24), paddingLeft: left, paddingRight: right }}
         >
           <View
             className={`w-full max-w-sheet shrink rounded-t-3xl bg-surface ${fill ? 'grow' : ''}`}
@@ -67,7 +68,7 @@ function Panel({ onClose, title, titleDetail, subtitle, footer, fill, children }
                     </Text>
                   ) : null}
                 </View>
-                {subtitle ? (
+                {subtitle && !isCrowded ? (
                   <Text variant="small" tone="muted" numberOfLines={2}>
                     {subtitle}
                   </Text>
@@ -82,7 +83,7 @@ function Panel({ onClose, title, titleDetail, subtitle, footer, fill, children }
                 <View className="gap-3 px-[20px] pb-4 pt-1">{children}</View>
               </ShrinkingScrollView>
             )}
-            {footer ? (
+            {footer && !isCrowded ? (
               <View onLayout={reportHeight} className="flex-row flex-wrap gap-2 px-[20px] pb-4 pt-2">
                 {footer}
               </View>

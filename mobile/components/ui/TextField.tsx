@@ -12,6 +12,7 @@ import { fitEdit } from './fitEdit';
 import { Icon, type Glyph } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const NEAR_LIMIT = 0.9;
 
@@ -61,6 +62,10 @@ export function TextField({
     startTransition(() => showTyped(kept));
     onChangeText(kept);
   };
+
+  const cutNote =
+    limit !== undefined && cutText === text ? `The text was cut to fit ${formatCount(limit)} characters.` : undefined;
+  useAnnouncement(cutNote);
 
   const count = limit !== undefined && (counter === 'always' || text.length >= limit * NEAR_LIMIT) && (
     <Text variant="caption" tone="muted" className={input.multiline ? 'self-end' : 'pr-3'}>
@@ -112,9 +117,9 @@ export function TextField({
         )}
       </View>
       {input.multiline && count}
-      {limit !== undefined && cutText === text && (
-        <Text role="alert" aria-live="polite" variant="small" tone="warning">
-          {`The text was cut to fit ${formatCount(limit)} characters.`}
+      {cutNote && (
+        <Text role="alert" variant="small" tone="warning">
+          {cutNote}
         </Text>
       )}
     </Field>

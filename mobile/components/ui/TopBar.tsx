@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarTitle, type BarTitleProps } from './BarTitle';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
-interface TopBarProps {
-  title: string;
-  subtitle?: string;
+interface TopBarProps extends BarTitleProps {
   onBack?: () => void;
   right?: ReactNode;
 }
@@ -22,16 +20,7 @@ export function TopBar({ title, subtitle, onBack, right }: TopBarProps) {
       >
         <View className="shrink grow basis-32 flex-row items-center gap-1">
           {onBack && <IconButton icon={ArrowLeft} label="Back" tone="inverse" onPress={onBack} />}
-          <View className="flex-1">
-            <Text variant={subtitle ? 'subtitle' : 'title'} weight="bold" tone="inverse" heading={1} numberOfLines={1}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="inverseMuted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <BarTitle title={title} subtitle={subtitle} />
         </View>
         {right ? <View className="max-w-full flex-row items-center gap-1">{right}</View> : null}
       </View>

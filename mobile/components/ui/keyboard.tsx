@@ -1,6 +1,11 @@
 import { useRef, type ComponentProps, type PropsWithChildren } from 'react';
-import { ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { ScrollView, TextInput, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBarClearance } from './useBarClearance';
@@ -9,13 +14,23 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 
 const FILL = { flex: 1 };
 const ROOM_UNDER_FIELD = 32;
+const SHORT_WINDOW = 480;
+
+/** On a phone on its side, a bar of buttons above the keyboard would leave no room for the field. */
+const useIsShort = () => useWindowDimensions().height < SHORT_WINDOW;
+
+export function useIsCrowdedByKeyboard(): boolean {
+  const isShort = useIsShort();
+  return useKeyboardState(({ isVisible }) => isVisible) && isShort;
+}
 
 /** Keeps the focused field above the keyboard and the bottom bar. Also fits FlashList's `renderScrollComponent`. */
 export function FormScrollView(props: ComponentProps<typeof KeyboardAwareScrollView>) {
   const clearance = useBarClearance();
+  const isShort = useIsShort();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={clearance + ROOM_UNDER_FIELD}
+      bottomOffset={isShort ? ROOM_UNDER_FIELD / 2 : clearance + ROOM_UNDER_FIELD}
       keyboardShouldPersistTaps="handled"
       {...props}
     />
@@ -25,8 +40,9 @@ export function FormScrollView(props: ComponentProps<typeof KeyboardAwareScrollV
 /** Lifts children that end in the bottom safe area, which the keyboard then covers. */
 export function AboveKeyboard({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
+  const isShort = useIsShort();
   return (
-    <KeyboardStickyView offset={{ opened: bottom }} pointerEvents="box-none">
+    <KeyboardStickyView enabled={!isShort} offset={{ opened: bottom }} pointerEvents="box-none">
       {children}
     </KeyboardStickyView>
   );
