@@ -1,21 +1,13 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { auditId, organisationWith, question, SIGN_IN, template } from '../../../../e2e/support/organisation';
+import { question, template } from '../../../../e2e/support/organisation';
 import { describeImage, orientedPhoto, UPRIGHT } from '../../../../e2e/testImages';
 import { addToLibrary } from '../device/freshApp';
-import { launchApp, startServer } from '../launch';
+import { quit } from '../launch';
 import { phone, platform } from '../phone';
+import { app, button, fill, openAudit, press, relaunch, see, startAudit } from './auditor';
 
-let app: Awaited<ReturnType<typeof launchApp>>;
-
-function loadApp() {
-  jest.requireActual('@/index');
-  return jest.requireActual('@/app/App').App;
-}
-
-const button = (name: string | RegExp) => app.screen.findByRole('button', { name });
-const press = async (name: string | RegExp) => app.user.press(await button(name));
 const card = async (id: string) => app.within(await app.screen.findByTestId(`question-${id}`));
 const openSheet = async (id: string) =>
   app.user.press((await card(id)).getByRole('button', { name: /^Photo( · \d+)?$/ }));
@@ -25,8 +17,8 @@ const photoFiles = () => phone.filesIn(phone.documents()).filter((file) => /phot
 const smallPhoto = async () => addToLibrary('photo.jpg', await orientedPhoto(6, 900, 600));
 
 async function reopenApp() {
-  app = await launchApp(loadApp);
-  await app.user.press(await app.screen.findByTestId(`audit-${auditId()}`));
+  await relaunch();
+  await openAudit();
 }
 
 async function pick(files: string[]) {
@@ -40,27 +32,19 @@ async function shoot() {
 }
 
 beforeEach(async () => {
-  const file = path.join(phone.root, 'organisation.json');
-  writeFileSync(file, JSON.stringify(organisationWith(template([question('4', 'text'), question('5', 'text')]))));
-  await startServer(file);
   phone.camera.scene = await smallPhoto();
-  app = await launchApp(loadApp);
-  app.fireEvent.changeText(await app.screen.findByLabelText('Organisation code'), SIGN_IN.orgCode);
-  app.fireEvent.changeText(app.screen.getByLabelText('E-mail'), SIGN_IN.email);
-  app.fireEvent.changeText(app.screen.getByLabelText('Password'), SIGN_IN.password);
-  await press('Sign in');
-  await app.user.press(await app.screen.findByTestId(`audit-${auditId()}`));
+  await startAudit(template([question('4', 'text'), question('5', 'text')]));
 });
 
 test('three photos outlive an emptied cache and a moved document folder, and then sync', async () => {
   await openSheet('4');
   await pick([phone.camera.scene, addToLibrary('notes.jpg', 'no image'), phone.camera.scene, phone.camera.scene]);
-  await app.screen.findByText('1 file could not be read as an image and was not added.');
-  app.fireEvent.changeText(await app.screen.findByLabelText('Caption for photo 3'), 'Cracked hinge');
+  await see('1 file could not be read as an image and was not added.');
+  await fill('Caption for photo 3', 'Cracked hinge');
   await button('View photo 3: Cracked hinge');
 
   phone.purgeCache();
-  app = await launchApp(() => () => null);
+  await quit();
   phone.moveContainer();
   await reopenApp();
   await expectPhotos('4', 3);
@@ -99,15 +83,30 @@ test('the camera stays open with its torch, and a shot under way as it closes la
   await press('Close');
   await openSheet('5');
   await app.waitFor(() => expect(photoFiles()).toHaveLength(2));
-  expect(await app.screen.findByText('0 of 20')).toBeOnTheScreen();
+  expect(await see('0 of 20')).toBeOnTheScreen();
   await press('Close');
   await expectPhotos('4', 2);
+});
+
+test('the preview has the shape of a photo, and a shot that finds the disk full is reported', async () => {
+  await openSheet('4');
+  await press('Camera');
+  const layout = { x: 0, y: 0, width: 390, height: 640 };
+  app.fireEvent(await app.screen.findByTestId('viewfinder'), 'layout', { nativeEvent: { layout } });
+  expect(app.screen.getByTestId('camera-preview')).toHaveStyle({ width: 390, height: 520 });
+
+  phone.disk.full = true;
+  await shoot();
+  await see(/The photo was not taken/);
+  await (platform === 'android' ? app.pressBack() : press('Close camera'));
+  await button('Library');
+  await see('0 of 20');
 });
 
 test('a denied camera is explained, leaves the library working, and recovers on return from Settings', async () => {
   phone.camera.permission = 'denied';
   await openSheet('4');
-  await app.screen.findByText('Camera access is off');
+  await see('Camera access is off');
   await pick([phone.camera.scene]);
   await button('Delete photo 1');
 
@@ -120,7 +119,7 @@ test('a denied camera is explained, leaves the library working, and recovers on 
 
   phone.camera.mountError = 'The camera is in use.';
   await press('Camera');
-  await app.screen.findByText(/The camera didn’t start/);
+  await see(/The camera didn’t start/);
   expect(await button('Take photo')).toBeDisabled();
 });
 
@@ -141,19 +140,19 @@ test('when the system ends the app under the picker, answers survive and Android
 test('low storage is warned of before a capture and at launch, and a missing file is named', async () => {
   phone.disk.freeBytes = 199 * 1024 * 1024;
   await openSheet('4');
-  await app.screen.findByText(/Storage is low: 199 MB free/);
+  await see(/Storage is low: 199 MB free/);
   await pick([phone.camera.scene]);
   await button('Delete photo 1');
 
   rmSync(path.join(phone.documents(), photoFiles()[0]));
-  app = await launchApp(loadApp);
-  await app.screen.findByText(/Storage is low: 199 MB free/);
-  await app.user.press(await app.screen.findByTestId(`audit-${auditId()}`));
+  await relaunch();
+  await see(/Storage is low: 199 MB free/);
+  await openAudit();
   await press('View photo 1, file missing');
-  await app.screen.findByText(/file is missing from this device/);
+  await see(/file is missing from this device/);
   await press('Delete photo 1');
   await press('Delete photo');
-  await app.screen.findByText('0 of 20');
+  await see('0 of 20');
 });
 
 test('photos that meet a full disk show as Not saved, and can be discarded or saved later', async () => {
@@ -165,7 +164,7 @@ test('photos that meet a full disk show as Not saved, and can be discarded or sa
   await pick([phone.camera.scene, phone.camera.scene]);
   await press('Discard photo 2');
   await press('Discard photo');
-  await app.screen.findByText('1 of 20');
+  await see('1 of 20');
   expect(app.screen.queryByText(/could not be read/)).toBeNull();
 
   const tryAgain = await button('Try again');

@@ -1,10 +1,6 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { auditId, organisationWith, question, SIGN_IN, template, yesNo } from '../../../../e2e/support/organisation';
-import { plainImage } from '../../../../e2e/testImages';
-import { launchApp, startServer } from '../launch';
+import { auditId, question, template, yesNo } from '../../../../e2e/support/organisation';
 import { phone } from '../phone';
+import { addPhoto, app, currentWorkspace, press, startAudit } from './auditor';
 
 const AUDIT = auditId();
 const WALK = template(
@@ -13,34 +9,20 @@ const WALK = template(
 );
 
 /** Signs in, answers the first question with Yes, lets `prepare` add to the audit, and taps Complete. */
-async function reviewing({ checklist = WALK, prepare = async (_workspace) => {} } = {}) {
-  const file = path.join(phone.root, 'organisation.json');
-  writeFileSync(file, JSON.stringify(organisationWith(checklist)));
-  await startServer(file);
-  const app = await launchApp();
+async function reviewing({ checklist = WALK, prepare = async () => {} } = {}) {
+  await startAudit(checklist);
   const { screen, user, within } = app;
-  const accounts = await jest.requireActual('@/services/launch').launch();
-  await accounts.signIn(SIGN_IN);
-  const { workspace } = accounts.state.getState().session;
-  const press = async (name) => user.press(await screen.findByRole('button', { name }));
-  await user.press(await screen.findByTestId(`audit-${AUDIT}`));
   await user.press(within(await screen.findByTestId('question-a')).getByRole('radio', { name: 'Yes' }));
-  await prepare(workspace);
+  await prepare();
   await press('Complete');
   await screen.findByTestId('answer:a');
-  return { ...app, press, workspace };
-}
-
-async function addPhoto({ photos }, questionId) {
-  const file = path.join(phone.root, 'photo.jpg');
-  await plainImage(80, 60).jpeg().toFile(file);
-  await photos.add({ auditId: AUDIT, questionId }, [`file://${encodeURI(file)}`]);
+  return { ...app, workspace: await currentWorkspace() };
 }
 
 const submissions = () => phone.network.requests.filter(({ method }) => method === 'PUT');
 
 test('shows the score and the visible answers, and an answer leads back to its question', async () => {
-  const { screen, within, press } = await reviewing();
+  const { screen, within } = await reviewing();
   expect(screen.getByTestId('score')).toHaveTextContent('5/10 (50%)');
   expect(screen.getByRole('button', { name: 'Section 1, 1 of 1 answered, 5/5 (100%)' })).toBeOnTheScreen();
   expect(within(screen.getByTestId('answer:c')).getByText('Not answered')).toBeOnTheScreen();
@@ -50,7 +32,7 @@ test('shows the score and the visible answers, and an answer leads back to its q
 });
 
 test('a ready audit stays on the device while Review is open, reopens, and syncs on leaving', async () => {
-  const { screen, user, press, waitFor, workspace } = await reviewing();
+  const { screen, user, waitFor, workspace } = await reviewing();
   await press('Mark ready');
   await screen.findByText(/It syncs when you leave this screen/);
   expect(screen.queryByRole('button', { name: /Question a|Add action/ })).toBeNull();
@@ -69,7 +51,7 @@ test('a ready audit stays on the device while Review is open, reopens, and syncs
 });
 
 test('a hidden question’s photo stands apart, and it and the audit can be deleted when ready', async () => {
-  const { screen, within, press, waitFor } = await reviewing({ prepare: (workspace) => addPhoto(workspace, 'b') });
+  const { screen, within, waitFor } = await reviewing({ prepare: () => addPhoto('b') });
   expect(within(screen.getByTestId('apart:b')).getByText('Question b')).toBeOnTheScreen();
   await press('Mark ready');
   await screen.findByRole('button', { name: 'Reopen' });
@@ -84,7 +66,7 @@ test('a hidden question’s photo stands apart, and it and the audit can be dele
 });
 
 test('Mark ready points out a draft, and the auditor can go on without it', async () => {
-  const { screen, press, workspace } = await reviewing();
+  const { screen, workspace } = await reviewing();
   const { putDraft } = jest.requireActual('@/services/store/actionDrafts');
   const fields = { title: 'Fix', description: '', priority: 'low', dueDate: '', assigneeId: '', questionId: null };
   await workspace.store.write((scope) => putDraft(scope, { id: 'draft', auditId: AUDIT, fields }));
@@ -97,7 +79,7 @@ test('Mark ready points out a draft, and the auditor can go on without it', asyn
 });
 
 test('a change that is not saved shows, and blocks Mark ready until there is room', async () => {
-  const { screen, press, workspace, waitFor } = await reviewing();
+  const { screen, workspace, waitFor } = await reviewing();
   await workspace.autosave.flush(AUDIT);
   phone.disk.full = true;
   const lease = workspace.openAudits.lease(AUDIT);
@@ -116,7 +98,7 @@ test('a change that is not saved shows, and blocks Mark ready until there is roo
 });
 
 test('an audit that has gone from the device has a way back', async () => {
-  const { screen, press, workspace } = await reviewing();
+  const { screen, workspace } = await reviewing();
   await jest.requireActual('@/services/editing/auditCommands').deleteAudit(workspace, AUDIT);
   await screen.findByText('It is no longer on this device.');
   await press('Back to Audits');
@@ -131,7 +113,7 @@ test('draws only the first rows of 5,000 questions', async () => {
 });
 
 test('previews offline with scripts and links off, and shares that document once, under a readable name', async () => {
-  const { screen, user, press, waitFor } = await reviewing({ prepare: (workspace) => addPhoto(workspace, 'a') });
+  const { screen, user, waitFor } = await reviewing({ prepare: () => addPhoto('a') });
   phone.connect('none');
   await press('Preview PDF');
   const { props } = await screen.findByTestId('web-view');
@@ -152,7 +134,7 @@ test('previews offline with scripts and links off, and shares that document once
 });
 
 test('a preview whose web view runs out of memory says so, and can be tried again', async () => {
-  const { screen, press, fireEvent } = await reviewing();
+  const { screen, fireEvent } = await reviewing();
   await press('Preview PDF');
   fireEvent(await screen.findByTestId('web-view'), 'renderProcessGone');
   await screen.findByText(/ran short of memory/);
