@@ -7,10 +7,10 @@ import { messageOf } from '../errors';
 import type { Services } from '../services';
 import type { ActionKey } from '../store/actions';
 import { claimEmail, recordFailure, recordSent, type Claim } from '../store/outbox';
-import { assignmentEmail } from './assignmentEmail';
 import { finishesWithin } from './deadline';
+import { assignmentEmail } from './email/assignmentEmail';
+import { readAssignment } from './email/readAssignment';
 import type { MailOptions, MailTimings } from './mailOptions';
-import { readAssignment } from './readAssignment';
 import { MailError, NO_ANSWER_IN_TIME } from './transport';
 
 /** Makes single tries: claims an e-mail, sends it within the lease, and records what happened. */

@@ -1,5 +1,5 @@
+import { sendTestMail } from '../../src/commands/mailTest';
 import { mailOptionsFrom } from '../../src/mail/mailOptions';
-import { sendTestMail } from '../../src/mail/mailTest';
 import { smtpOptions } from '../../src/mail/smtpOptions';
 import { createSmtpTransport } from '../../src/mail/smtpTransport';
 import { readSettings } from '../../src/settings';

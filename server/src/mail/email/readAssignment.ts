@@ -1,14 +1,14 @@
-import { raisedIn } from '../actions/raisedIn';
-import type { ChecklistCache } from '../audits/checklistCache';
-import type { Services } from '../services';
-import { readAction } from '../store/actions';
-import { readLogo, readOrganisation } from '../store/organisations';
-import type { Claim } from '../store/outbox';
-import { photosOfAudit } from '../store/photos';
-import { findSubject } from '../store/subjects';
-import { findActiveUser, findUser } from '../store/users';
+import { raisedIn } from '../../actions/raisedIn';
+import type { ChecklistCache } from '../../audits/checklistCache';
+import type { Services } from '../../services';
+import { readAction } from '../../store/actions';
+import { readLogo, readOrganisation } from '../../store/organisations';
+import type { Claim } from '../../store/outbox';
+import { photosOfAudit } from '../../store/photos';
+import { findSubject } from '../../store/subjects';
+import { findActiveUser, findUser } from '../../store/users';
+import { MailError } from '../transport';
 import type { Assignment } from './assignment';
-import { MailError } from './transport';
 
 /** Read afresh for each try, so that a corrected address or a user who has left is honoured. */
 export async function readAssignment(

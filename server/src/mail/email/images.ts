@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
+import type { MailAttachment } from '../transport';
 import type { Assignment, ImageSource } from './assignment';
-import type { MailAttachment } from './transport';
 
 const PHOTOS_SHOWN = 3;
 const PHOTO_LONG_EDGE = 960;

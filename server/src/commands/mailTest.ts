@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { string } from 'yup';
 
 import { messageOf, OperatorError } from '../errors';
+import { MAIL_TIMINGS, mailOptionsFrom } from '../mail/mailOptions';
+import { MailError } from '../mail/transport';
 import type { Settings } from '../settings';
-import { MAIL_TIMINGS, mailOptionsFrom } from './mailOptions';
-import { MailError } from './transport';
 
 /** Sends one message by the route that actions take, and reports the mail server's own words when it fails. */
 export async function sendTestMail(settings: Settings, address: string): Promise<string> {

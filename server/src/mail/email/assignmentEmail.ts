@@ -1,9 +1,9 @@
+import { oneLine } from '../plainText';
+import type { Mailbox, MailMessage } from '../transport';
 import type { Assignment, Person } from './assignment';
 import { assignmentHtml } from './assignmentHtml';
 import { calendarFile } from './calendar';
 import { prepareImages } from './images';
-import { oneLine } from './plainText';
-import type { Mailbox, MailMessage } from './transport';
 import { plainTextBody, subjectLine } from './wording';
 
 const mailbox = ({ displayName, email }: Person): Mailbox => ({ name: oneLine(displayName), address: email });

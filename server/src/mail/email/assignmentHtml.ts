@@ -1,8 +1,8 @@
 import { formatDay, markup, PRIORITY_LABELS, textColourOn, type Markup, type Priority } from '@site-audit/core';
 
+import { linesOf, oneLine } from '../plainText';
 import type { Assignment } from './assignment';
 import type { AssignmentImages, InlineImage } from './images';
-import { linesOf, oneLine } from './plainText';
 import { answerText, CALENDAR_HINT, details, photosLeftOutNote, subjectLine } from './wording';
 
 // Tables and inline styles throughout, because mail apps drop style sheets and Outlook knows no other layout.

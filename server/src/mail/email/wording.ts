@@ -1,8 +1,8 @@
 import { countOf, describeAnswer, formatDay, PRIORITY_LABELS, SUBJECT_TYPE_LABELS } from '@site-audit/core';
 
+import { keepingDirection, linesOf, oneLine } from '../plainText';
 import type { Assignment } from './assignment';
 import type { AssignmentImages } from './images';
-import { keepingDirection, linesOf, oneLine } from './plainText';
 
 export const NO_ANSWER = 'Not answered';
 export const CALENDAR_HINT = 'The due date is attached for your calendar.';

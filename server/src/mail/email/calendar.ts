@@ -1,8 +1,8 @@
 import { ICalCalendar, ICalCalendarMethod, ICalEventTransparency } from 'ical-generator';
 
+import { oneLine } from '../plainText';
+import type { MailAttachment } from '../transport';
 import type { Assignment } from './assignment';
-import { oneLine } from './plainText';
-import type { MailAttachment } from './transport';
 import { actionSummary } from './wording';
 
 /** An all-day event, which falls on the same day in every zone. Most calendars ignore a to-do. */

@@ -4,8 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-import { dueDateInCalendar } from './calendar';
-import { titleInSubjectLine } from './wording';
+import { dueDateInCalendar } from '../mail/email/calendar';
+import { titleInSubjectLine } from '../mail/email/wording';
 
 export interface ReceivedMail {
   to: string;

@@ -1,8 +1,8 @@
 import { buildApp, type AppOptions } from '../app';
+import { createSmtpTransport } from '../mail/smtpTransport';
 import type { Services } from '../services';
 import { startInbox } from './inbox';
 import { serveInboxPage } from './inboxPage';
-import { createSmtpTransport } from './smtpTransport';
 
 /** For the demo and the stand-in: the server's mail goes over SMTP to a local inbox, which `/inbox` shows. */
 export async function buildAppWithInbox(services: Services, options: AppOptions, shouldRefuse?: () => boolean) {
