@@ -10,7 +10,11 @@ const node = {
       'babel-jest',
       {
         presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-export-namespace-from', '@babel/plugin-transform-modules-commonjs'],
+        plugins: [
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
       },
     ],
   },
@@ -42,6 +46,5 @@ function phone(platform) {
   };
 }
 
-// Generous, because the first launch in a screen test also compiles the app and React Native.
 // The first screen test on a new machine also compiles the whole app, which takes minutes on two cores.
 module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 480_000 };

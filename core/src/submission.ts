@@ -4,7 +4,7 @@ import { LIMITS } from './limits';
 import type { AuditSubmission } from './schemas/api';
 import type { Score } from './scoring';
 
-export type SubmissionVerdict =
+type SubmissionVerdict =
   { accepted: false; reason: string } | ({ accepted: true; answers: AuditSubmission['answers'] } & Score);
 
 function referenceProblem(checklist: Checklist, { answers, photos }: Pick<AuditSubmission, 'answers' | 'photos'>) {
@@ -17,8 +17,8 @@ function referenceProblem(checklist: Checklist, { answers, photos }: Pick<AuditS
   const photoIds = new Set<string>();
   const photoCounts = new Map<string, number>();
   for (const { id, questionId } of photos) {
-    if (photoIds.has(id)) return `Photo ${id} is listed twice.`;
-    photoIds.add(id);
+    if (photoIds.has(id.toLowerCase())) return `Photo ${id} is listed twice.`;
+    photoIds.add(id.toLowerCase());
     if (questionId === null || questionId === undefined) continue;
     if (!checklist.byId.has(questionId))
       return `Photo ${id} belongs to "${questionId}", which is not in the checklist.`;

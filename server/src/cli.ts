@@ -1,25 +1,13 @@
-import { existsSync } from 'node:fs';
-
+// Each command imports its own code when it runs: loading the whole server takes longer than most commands' work.
 import { countOf } from '@site-audit/core';
 import { Command, InvalidArgumentError } from 'commander';
 
 import { version } from '../../package.json';
-import { buildApp } from './app';
-import { backUp } from './commands/backup';
-import { demo } from './commands/demo';
-import { sendTestMail } from './commands/mailTest';
-import { retireTemplate } from './commands/retire';
-import { serve } from './commands/serve';
-import { readPassword, setPassword } from './commands/setPassword';
 import { OperatorError } from './errors';
-import { exportOrganisation } from './export/exportOrganisation';
 import type { RunningServer } from './http/listen';
-import { registerOpenApi } from './http/openApi';
-import { importFromFile } from './import/importOrganisation';
-import { databaseFileIn } from './paths';
-import { openServices, type Services } from './services';
-import { readSettings } from './settings';
-import { memoryServices, startStandIn } from './standIn';
+import { holdsDatabase } from './paths';
+import type { Services } from './services';
+import { readPort, readSettings } from './settings';
 
 function fail(error: unknown): void {
   const isExplained = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
@@ -36,9 +24,10 @@ function closeOnSignal(server: RunningServer): void {
 /** Runs a command on the stored data and prints what it reports. Only an import may start a new database. */
 async function withData(run: (services: Services) => Promise<string>, { mayCreate = false } = {}): Promise<void> {
   const settings = readSettings();
-  if (!mayCreate && !settings.databaseUrl && !existsSync(databaseFileIn(settings.dataDir))) {
+  if (!mayCreate && !settings.databaseUrl && !holdsDatabase(settings.dataDir)) {
     throw new OperatorError(`There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
   }
+  const { openServices } = await import('./services');
   const services = await openServices(settings);
   console.log(await run(services).finally(() => services.db.destroy()));
 }
@@ -54,19 +43,25 @@ program
   .command('demo')
   .description('run the app with a sample organisation and a local inbox')
   .option('--lan', 'let phones on the local network connect')
-  .action(async (options: { lan?: boolean }) => closeOnSignal(await demo(options)));
+  .action(async (options: { lan?: boolean }) => {
+    const { demo } = await import('./commands/demo');
+    closeOnSignal(await demo(options));
+  });
 
 program
   .command('serve')
   .description('run the production server')
-  .action(async () => closeOnSignal(await serve(readSettings())));
+  .action(async () => {
+    const { serve } = await import('./commands/serve');
+    closeOnSignal(await serve(readSettings()));
+  });
 
 program
   .command('stand-in [file]')
   .description('run the in-memory test server, from an import file or the sample organisation')
   .action(async (file?: string) => {
-    const { port } = readSettings({ PORT: process.env.PORT });
-    const standIn = await startStandIn(file, { port, logger: { level: 'fatal' } });
+    const { startStandIn } = await import('./standIn');
+    const standIn = await startStandIn(file, { port: readPort(), logger: { level: 'fatal' } });
     closeOnSignal(standIn);
     console.log(`The stand-in is running at ${standIn.url}`);
   });
@@ -75,17 +70,10 @@ program
   .command('import <file>')
   .description('create or update an organisation, all or nothing')
   .option('--org <code>', 'the organisation, when the file is one bare template')
-  .action((file: string, { org }: { org?: string }) =>
-    withData(
-      async (services) => {
-        const { organisation, users, subjects, templates, audits, isNew } = await importFromFile(services, file, org);
-        const lists = Object.entries({ user: users, subject: subjects, template: templates, audit: audits });
-        const counts = lists.map(([name, list]) => countOf(list?.length ?? 0, name));
-        return `${isNew ? 'Created' : 'Updated'} ${organisation.code} with ${counts.join(', ')}.`;
-      },
-      { mayCreate: org === undefined },
-    ),
-  );
+  .action(async (file: string, { org }: { org?: string }) => {
+    const { importAndReport } = await import('./commands/import');
+    await withData((services) => importAndReport(services, file, org), { mayCreate: org === undefined });
+  });
 
 program
   .command('retire <org> <template>')
@@ -94,6 +82,7 @@ program
   .requiredOption('--reason <text>', 'what auditors are told')
   .action((orgCode: string, templateId: string, version: number, { reason }: { reason: string }) =>
     withData(async (services) => {
+      const { retireTemplate } = await import('./commands/retire');
       const moved = await retireTemplate(services, { orgCode, templateId, version, reason });
       return `Retired version ${version} of ${templateId}. Moved ${countOf(moved, 'open assignment')}.`;
     }),
@@ -104,6 +93,7 @@ program
   .description('write the submitted audits as JSON and CSV, with their photos')
   .action((orgCode: string, folder: string) =>
     withData(async (services) => {
+      const { exportOrganisation } = await import('./export/exportOrganisation');
       const { audits, photos } = await exportOrganisation(services, orgCode, folder);
       return `Exported ${countOf(audits, 'audit')} and ${countOf(photos, 'photo')} to ${folder}.`;
     }),
@@ -114,6 +104,7 @@ program
   .description('set a password from a prompt or standard input, and sign that user out everywhere')
   .action((orgCode: string, email: string) =>
     withData(async (services) => {
+      const { readPassword, setPassword } = await import('./commands/setPassword');
       await setPassword(services, orgCode, email, readPassword);
       return `The password is set, and ${email} is signed out everywhere.`;
     }),
@@ -127,6 +118,7 @@ program
       throw new OperatorError('This backs up SQLite. For PostgreSQL, run pg_dump and then copy the photos folder.');
     }
     return withData(async (services) => {
+      const { backUp } = await import('./commands/backup');
       const { photos } = await backUp(services, folder);
       return `Backed up the database and ${countOf(photos, 'photo')} to ${folder}.`;
     });
@@ -135,16 +127,17 @@ program
 program
   .command('mail-test <address>')
   .description('send one test e-mail with the present mail settings')
-  .action(async (address: string) => console.log(await sendTestMail(readSettings(), address)));
+  .action(async (address: string) => {
+    const { sendTestMail } = await import('./commands/mailTest');
+    console.log(await sendTestMail(readSettings(), address));
+  });
 
 program
   .command('openapi')
   .description('print the OpenAPI document')
   .action(async () => {
-    const app = buildApp(await memoryServices(), { beforeRoutes: registerOpenApi });
-    await app.ready();
-    console.log(JSON.stringify(app.swagger(), null, 2));
-    await app.close();
+    const { openApiDocument } = await import('./commands/openApi');
+    console.log(JSON.stringify(await openApiDocument(), null, 2));
   });
 
 program.parseAsync().catch(fail);

@@ -21,11 +21,15 @@ export class ApiError extends Error {
 /** A mistake in a command, a setting or a file. The operator sees its message and no stack. */
 export class OperatorError extends Error {
   override name = 'OperatorError';
+
+  static listing(heading: string, lines: string[]): OperatorError {
+    return new OperatorError([heading, ...lines].join('\n  '));
+  }
 }
 
 export const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
-const megabytes = (bytes: number) => `${bytes / 1024 / 1024} MB`;
+const sizeOf = (bytes: number) => (bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`);
 
 /** Every refusal that the API can give. */
 export const refusals = {
@@ -41,13 +45,9 @@ export const refusals = {
     new ApiError(409, 'id_in_use', `This ${what} is already stored with another audit.`),
   alreadyEmailed: () =>
     new ApiError(409, 'already_emailed', 'This action’s e-mail has gone to another assignee. Raise a new action.'),
-  bodyTooLarge: () =>
-    new ApiError(
-      413,
-      'body_too_large',
-      `The request is too large. An audit can be up to ${megabytes(LIMITS.jsonBodyBytes)}.`,
-    ),
-  photoTooLarge: () => new ApiError(413, 'photo_too_large', `A photo can be up to ${megabytes(LIMITS.photoBytes)}.`),
+  bodyTooLarge: (limit: number) =>
+    new ApiError(413, 'body_too_large', `The request is too large. The limit is ${sizeOf(limit)}.`),
+  photoTooLarge: () => new ApiError(413, 'photo_too_large', `A photo can be up to ${sizeOf(LIMITS.photoBytes)}.`),
   wrongContentType: () =>
     new ApiError(415, 'wrong_content_type', 'Send photos as multipart/form-data and all else as application/json.'),
   notAJpeg: () => new ApiError(422, 'not_a_jpeg', 'The photo is not a whole JPEG image.'),

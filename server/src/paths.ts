@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 // This file and the bundle both lie one folder below server/, so the same steps hold for each.
@@ -6,3 +7,7 @@ export const WEB_APP_DIR = path.resolve(__dirname, '../../mobile/dist');
 
 export const databaseFileIn = (dataDir: string) => path.join(dataDir, 'site-audit.sqlite');
 export const photoDirIn = (dataDir: string) => path.join(dataDir, 'photos');
+export const demoMarkerIn = (dataDir: string) => path.join(dataDir, 'DEMO');
+
+export const holdsDatabase = (dataDir: string) => existsSync(databaseFileIn(dataDir));
+export const holdsDemo = (dataDir: string) => existsSync(demoMarkerIn(dataDir));

@@ -3,8 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { STRONG_PASSWORD_COST, type PasswordCost } from './auth/passwords';
 import { groupedCommits, separateCommits, type Commit } from './db/commits';
 import { migrate } from './db/migrations';
-import { postgresDatabase } from './db/postgres';
-import { connectSqlite, sqliteDatabase } from './db/sqlite';
+import { connectSqlite, createPrivately, sqliteDatabase } from './db/sqlite';
 import type { Database } from './db/tables';
 import { messageOf, OperatorError } from './errors';
 import { databaseFileIn, photoDirIn } from './paths';
@@ -21,6 +20,12 @@ export interface Services {
   passwordCost: PasswordCost;
 }
 
+async function openDatabase(dataDir: string, databaseUrl?: string): Promise<Database> {
+  if (databaseUrl) return (await import('./db/postgres')).postgresDatabase(databaseUrl);
+  await createPrivately(databaseFileIn(dataDir));
+  return sqliteDatabase(connectSqlite(databaseFileIn(dataDir)));
+}
+
 export async function openServices({
   dataDir,
   databaseUrl,
@@ -30,7 +35,7 @@ export async function openServices({
     throw new OperatorError(`DATA_DIR must be a folder that this user can write to: ${messageOf(error)}`);
   });
   try {
-    db = databaseUrl ? postgresDatabase(databaseUrl) : sqliteDatabase(connectSqlite(databaseFileIn(dataDir)));
+    db = await openDatabase(dataDir, databaseUrl);
     await migrate(db);
   } catch (error) {
     await db?.destroy();

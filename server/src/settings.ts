@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import path from 'node:path';
 
 import { OperatorError } from './errors';
+import { LOOPBACK } from './loopback';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'silent'];
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
@@ -42,7 +43,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     port: Number(read('PORT', 'a number from 0 to 65535', (text) => /^\d+$/.test(text) && +text <= 65535) ?? 3000),
     host:
       read('HOST', 'an IP address or a host name, with no port', (text) => isIP(text) > 0 || /^[\w.-]+$/.test(text)) ??
-      '127.0.0.1',
+      LOOPBACK,
     dataDir: path.resolve(env.DATA_DIR?.trim() || 'data'),
     databaseUrl: read(
       'DATABASE_URL',
@@ -67,3 +68,6 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   if (problems.length > 0) throw new OperatorError(problems.join('\n'));
   return settings;
 }
+
+/** For the demo and the stand-in, which a setting meant for `serve` must neither steer nor stop. */
+export const readPort = () => readSettings({ PORT: process.env.PORT }).port;

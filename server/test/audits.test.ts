@@ -70,6 +70,13 @@ describe('a submission', () => {
     expect((await auditor.put(ASSIGNED, submission(undefined, { photos: [sent, resent] }))).status).toBe(200);
   });
 
+  test('can’t list one photo twice, in whatever letter case', async () => {
+    const { auditor } = await setUp();
+    const { photo } = await auditor.upload(ASSIGNED_ID);
+    const photos = [photo, { ...photo, id: photo.id.toUpperCase() }];
+    expect((await auditor.put(ASSIGNED, submission(undefined, { photos }))).body.reason).toMatch(/listed twice/);
+  });
+
   test('that is refused takes nothing from those that arrive with it', async () => {
     const { auditor, stored } = await setUp();
     const ids = Array.from({ length: 100 }, () => randomUUID());

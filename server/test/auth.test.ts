@@ -1,5 +1,9 @@
 import { sessionReplySchema } from '@site-audit/core';
 
+import { hashPassword } from '../src/auth/passwords';
+import { signIn } from '../src/auth/sessions';
+import { importOrganisation } from '../src/import/importOrganisation';
+import { endSessionsOf } from '../src/store/sessions';
 import { PASSWORD } from './fixtures';
 import { clientOf, startServer } from './harness';
 
@@ -131,6 +135,24 @@ describe('a session', () => {
     const { body } = await logIn();
     expect(await works({ token: body.refreshToken })).toBe(false);
     expect((await refresh({ refreshToken: body.token })).status).toBe(401);
+  });
+
+  test('does not come of an old password that was being checked while it was changed', async () => {
+    const { services, works } = await setUp();
+    const slowToCheck = { ...services, passwordCost: { memoryCost: 65_536, timeCost: 10 } };
+    await importOrganisation(slowToCheck, {
+      organisation: { code: 'ACME' },
+      users: [{ id: 'auditor', password: 'old' }],
+    });
+    const signingIn = signIn(services, { ...credentials, password: 'old' }, '127.0.0.1').catch(() => undefined);
+    // An import would spend as long on the old hash as the sign-in does, and so could not overtake it.
+    await services.db
+      .updateTable('users')
+      .set({ passwordHash: await hashPassword('new', services.passwordCost) })
+      .execute();
+    await endSessionsOf(services.db, 'acme', ['auditor']);
+    const session = await signingIn;
+    expect(session !== undefined && (await works(session))).toBe(false);
   });
 
   test.each([

@@ -12,6 +12,7 @@ const JSON_ROUTES = [
   ['POST', '/auth/login'],
   ['POST', '/auth/refresh'],
   ['PUT', AUDIT],
+  ['PUT', `/actions/${ASSIGNED_ID}`],
 ];
 const refusal = (status: number, reason = /\.$/) => ({
   status,
@@ -43,6 +44,12 @@ test.each(JSON_ROUTES)('%s %s refuses malformed and oversize bodies', async (met
     'content-length': LIMITS.jsonBodyBytes + 1,
   };
   expect(await statusOfUnfinished(url + route, method, headers)).toBe(413);
+});
+
+test('an oversize body is told the limit of its own route', async () => {
+  const { app } = await startServer();
+  const reply = await app.inject({ method: 'POST', url: '/auth/login', payload: { password: 'x'.repeat(20_000) } });
+  expect([reply.statusCode, reply.json().reason]).toEqual([413, 'The request is too large. The limit is 16 KB.']);
 });
 
 test('a wrong field is named, and nothing is cast or echoed', async () => {
@@ -94,6 +101,9 @@ test('a photo is refused as soon as it passes the limit, with or without a state
 test('without a token the body is not waited for', async () => {
   const { url } = await startServer();
   expect(await statusOfUnfinished(url + AUDIT, 'PUT', { 'content-type': 'application/json' })).toBe(401);
+  expect(await statusOfUnfinished(`${url}/actions/${ASSIGNED_ID}`, 'PUT', { 'content-type': 'application/json' })).toBe(
+    401,
+  );
   expect(await statusOfUnfinished(`${url}/photos`, 'POST', { 'content-type': FORM })).toBe(401);
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
 
@@ -86,6 +86,19 @@ describe('serve', () => {
         .map((line) => line.split(' must be ')[0]),
     ).toEqual(Object.keys(env));
     expect(output).not.toContain('secret');
+  });
+
+  onSqlite('keeps its data from the machine’s other users, and says when there is none', async () => {
+    const dataDir = await temporaryFolder();
+    const server = await startCommand(['serve'], { DATA_DIR: dataDir });
+    const backup = await temporaryFolder();
+    await runCommand(['backup', backup], { DATA_DIR: dataDir });
+    for (const folder of [dataDir, backup]) {
+      const names = await readdir(folder);
+      expect(names).toContain('site-audit.sqlite');
+      for (const name of names) expect([name, (await stat(path.join(folder, name))).mode & 0o077]).toEqual([name, 0]);
+    }
+    expect(await server.stop()).toEqual(saying(0, /The database is empty/));
   });
 
   test('says when its port is taken or its folder is unusable', async () => {

@@ -1,8 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { readdir, readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
 
+import { exportOrganisation } from '../src/export/exportOrganisation';
+import { photoDirIn } from '../src/paths';
 import { exported } from './exported';
 import { ASSIGNED_ID, submission } from './fixtures';
-import { startServer } from './harness';
+import { startServer, temporaryFolder } from './harness';
 import { action } from './mail/mailHarness';
 
 async function setUp() {
@@ -63,6 +67,41 @@ test('an audit comes with its scored answers, its actions and the photos of ever
 test('more audits than one page holds are each written once', async () => {
   const { auditor, services } = await setUp();
   const ids = Array.from({ length: 230 }, () => randomUUID());
-  for (const id of ids) await auditor.put(`/audits/${id}`, submission());
-  expect((await exported(services)).audits.map((audit) => audit.id).sort()).toEqual(ids.sort());
+  const body = submission({ clear: 'yes', notes: 'é'.repeat(2000) });
+  for (const id of ids) await auditor.put(`/audits/${id}`, body);
+  const { audits, text } = await exported(services);
+  expect(audits.map((audit) => audit.id).sort()).toEqual(ids.sort());
+  expect((await text('answers.csv')).trimEnd().split('\r\n')).toHaveLength(1 + 2 * ids.length);
+});
+
+test('a photo that is lost from the disk is named, and all else is written', async () => {
+  const { auditor, services, storage } = await setUp();
+  const [lost, kept] = [await auditor.upload(ASSIGNED_ID), await auditor.upload(ASSIGNED_ID)];
+  await auditor.put(`/audits/${ASSIGNED_ID}`, submission(undefined, { photos: [lost.photo, kept.photo] }));
+  const hash = createHash('sha256').update(lost.bytes).digest('hex');
+  await rm(path.join(photoDirIn(storage.dataDir), hash.slice(0, 2), `${hash}.jpg`));
+
+  const folder = await temporaryFolder();
+  await expect(exportOrganisation(services, 'ACME', folder)).rejects.toThrow(
+    `${lost.photo.id} of audit ${ASSIGNED_ID}`,
+  );
+  expect(JSON.parse(await readFile(path.join(folder, 'audits.json'), 'utf8'))).toMatchObject([{ id: ASSIGNED_ID }]);
+  expect(await readdir(path.join(folder, 'photos'))).toEqual([`${kept.photo.id}.jpg`]);
+
+  await auditor.upload(ASSIGNED_ID, { id: lost.photo.id, bytes: lost.bytes });
+  expect(await exportOrganisation(services, 'ACME', folder)).toEqual({ audits: 1, photos: 2 });
+});
+
+test('an export that fails leaves the earlier one as it was', async () => {
+  const { auditor, services } = await setUp();
+  await auditor.put(`/audits/${ASSIGNED_ID}`, submission());
+  const folder = await temporaryFolder();
+  await exportOrganisation(services, 'ACME', folder);
+  const state = async () => [await readdir(folder), await readFile(path.join(folder, 'audits.json'), 'utf8')];
+  const before = await state();
+  await services.db.schema.dropTable('actions').execute();
+  await expect(exportOrganisation(services, 'ACME', folder)).rejects.toMatchObject({
+    message: expect.stringContaining('actions'),
+  });
+  expect(await state()).toEqual(before);
 });

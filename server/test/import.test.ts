@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { importAndReport } from '../src/commands/import';
 import { importFromFile } from '../src/import/importOrganisation';
 import { ASSIGNED_ID, fireTemplate, organisationFile, submission } from './fixtures';
 import { startServer } from './harness';
@@ -89,6 +90,23 @@ test('an update changes only what it names, and does not reopen a submitted audi
   expect(await list('/audits')).toEqual([]);
 });
 
+test.each([
+  ['2027-01-15 09:30:00Z', '2027-01-15T09:30:00Z'],
+  ['2027-01-15T09:30:00-0530', '2027-01-15T09:30:00-05:30'],
+  ['2027-01-15 09:30:00.25+01', '2027-01-15T09:30:00.25+01:00'],
+  ['2027-01-15T09:30+01:00', '2027-01-15T09:30+01:00'],
+])('the time %s is listed as %s', async (publishedAt, listed) => {
+  const { load, list } = await setUp();
+  await load({ ...fireTemplate(2), publishedAt }, 'ACME');
+  expect((await list('/templates')).at(-1).publishedAt).toBe(listed);
+});
+
+test('a logoUrl, which sets no logo, is pointed out', async () => {
+  const { services } = await setUp();
+  const file = await fileWith({ organisation: { code: 'ACME', pdfStyle: { logoUrl: 'logo.png' } } });
+  expect(await importAndReport(services, file)).toMatch(/^Updated ACME.*\n.*organisation\.logo\.$/);
+});
+
 test('a wrong file is refused whole, with the place and the cause', async () => {
   const { load, everything } = await setUp();
   const before = await everything();
@@ -114,6 +132,9 @@ test('a wrong file is refused whole, with the place and the cause', async () => 
     [{ users: [{ id: 'x', email: 'a@example.com, b@example.com' }] }, /users\[0]\.email must be one e-mail address/],
     [{ users: [{ id: 'x' }] }, /users\[0]\.email is required[^]*users\[0]\.displayName is required/],
     [{ users: [{ id: 'x', password: 123456 }] }, /password must be text in double quotes\.$/],
+    [{ users: [{ id: 'x', email: 'x\u200b@example.com' }] }, /email holds an invisible character/],
+    [{ users: [{ id: 'lead', password: '' }] }, /password is empty\. Leave it out/],
+    [{ templates: [{ ...fireTemplate(2), publishedAt: '2027-01-01 09:00' }] }, /must be a time with its zone/],
     [{ users: [null] }, /users\[0] is a required/],
     [{ audits: [assignment, assignment] }, /audits\[1] repeats the id of audits\[0]/],
     [{ audits: [{ ...assignment, dueDate: '2027-02-30' }] }, /dueDate must be a real date/],

@@ -71,10 +71,12 @@ test.each([
   expect(await readdir(folder)).toEqual([]);
 });
 
-test('an id can’t move to another audit', async () => {
-  const { auditor } = await setUp();
+test('an id can’t move to another audit, and other bytes under it leave no file', async () => {
+  const { auditor, folder } = await setUp();
   const { photo } = await auditor.upload(ASSIGNED_ID);
+  expect((await auditor.upload(ASSIGNED_ID, { id: photo.id })).status).toBe(200);
   expect((await auditor.upload(randomUUID(), { id: photo.id })).status).toBe(409);
+  expect((await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.jpg'))).toHaveLength(1);
 });
 
 test('a photo that can’t be written is not acknowledged', async () => {

@@ -2,11 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import { organisationFile } from './fixtures';
 import { afterTest, emptyStorage, temporaryFolder } from './harness';
 
-const COMMAND = ['--require', require.resolve('tsx/cjs'), path.join(__dirname, '../src/cli.ts')];
+const COMMAND = ['--import', pathToFileURL(require.resolve('tsx')).href, path.join(__dirname, '../src/cli.ts')];
 
 /** The real command, in its own process, with no settings but those given. */
 function spawnCommand(args: string[], env: object, cwd?: string) {

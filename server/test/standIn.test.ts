@@ -1,6 +1,7 @@
 import { buildApp } from '../src/app';
 import { importOrganisation } from '../src/import/importOrganisation';
-import { memoryServices, startStandIn } from '../src/standIn';
+import { startStandIn } from '../src/standIn';
+import { memoryServices } from '../src/standIn/memoryServices';
 import { ASSIGNED_ID, organisationFile, PASSWORD, submission } from './fixtures';
 import { afterTest, signInAt } from './harness';
 

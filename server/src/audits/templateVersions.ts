@@ -1,9 +1,7 @@
-import type { ListedTemplate } from '@site-audit/core';
-
 import type { Database } from '../db/tables';
-import { listOpenAssignments, moveOpenAssignments } from '../store/audits';
+import { listVersionsAssignedTo, listVersionsInOpenAudits, moveOpenAssignments } from '../store/audits';
 import type { Caller } from '../store/sessions';
-import { findTemplate, listTemplateVersions, type TemplateVersion } from '../store/templates';
+import { findStoredTemplate, listTemplateVersions, type TemplateVersion } from '../store/templates';
 
 export const versionName = (id: string, version: number) => `${version}:${id}`;
 
@@ -12,29 +10,39 @@ export function newestVersions(versions: TemplateVersion[]): Map<string, number>
   return new Map(versions.filter((each) => each.retiredReason === null).map((each) => [each.id, each.version]));
 }
 
-/** What a device needs offline: the versions for new reports, and those of the caller's assignments. */
-export async function listTemplatesFor(db: Database, caller: Caller): Promise<ListedTemplate[]> {
-  const assignments = await listOpenAssignments(db, caller);
-  const assigned = new Set(assignments.map((audit) => versionName(audit.templateId, audit.templateVersion)));
+const namesOf = (audits: { templateId: string; templateVersion: number }[]) =>
+  new Set(audits.map((audit) => versionName(audit.templateId, audit.templateVersion)));
+
+/**
+ * What a device needs offline: the versions for new reports, and those of the caller's assignments. The sections go
+ * into the list as they are stored, since parsing and writing them again would be most of the work.
+ */
+export async function templateListJson(db: Database, caller: Caller): Promise<string> {
+  const assigned = namesOf(await listVersionsAssignedTo(db, caller));
   const versions = await listTemplateVersions(db, caller.orgId);
   const newest = newestVersions(versions);
-  const listed: ListedTemplate[] = [];
+  const listed: string[] = [];
   for (const { id, version, retiredReason } of versions) {
     if (newest.get(id) !== version && !assigned.has(versionName(id, version))) continue;
-    const template = await findTemplate(db, { orgId: caller.orgId, id, version });
-    if (template) listed.push({ ...template, retired: retiredReason !== null });
+    const template = await findStoredTemplate(db, { orgId: caller.orgId, id, version });
+    if (!template) continue;
+    const { sections, ...fields } = template;
+    listed.push(`${JSON.stringify(fields).slice(0, -1)},"sections":${sections},"retired":${retiredReason !== null}}`);
   }
-  return listed;
+  return `[${listed.join(',')}]`;
 }
 
 /** Moves open assignments from retired versions to the newest that is not, where there is one. Returns how many. */
 export async function moveOffRetiredVersions(db: Database, orgId: string, now: Date): Promise<number> {
   const versions = await listTemplateVersions(db, orgId);
+  const retired = versions.filter((each) => each.retiredReason !== null);
+  if (retired.length === 0) return 0;
+  const inUse = namesOf(await listVersionsInOpenAudits(db, orgId));
   const newest = newestVersions(versions);
   let moved = 0;
-  for (const { id, version, retiredReason } of versions) {
+  for (const { id, version } of retired) {
     const successor = newest.get(id);
-    if (retiredReason === null || successor === undefined) continue;
+    if (successor === undefined || !inUse.has(versionName(id, version))) continue;
     moved += await moveOpenAssignments(db, { orgId, id, version }, successor, now);
   }
   return moved;

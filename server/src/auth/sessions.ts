@@ -2,26 +2,19 @@ import { randomBytes } from 'node:crypto';
 
 import { foldIdentifier, type Credentials, type SessionReply } from '@site-audit/core';
 import { addHours } from 'date-fns/addHours';
-import { subMinutes } from 'date-fns/subMinutes';
 
+import type { Database, UserRow } from '../db/tables';
 import { refusals } from '../errors';
 import { sha256 } from '../hash';
 import type { Services } from '../services';
 import { readOrganisation } from '../store/organisations';
 import { addAccessToken, addSession, extendSession, findCaller, type Caller } from '../store/sessions';
-import { addFailure, clearFailures, failureAddressesSince } from '../store/signInFailures';
-import { findActiveUser, findActiveUserByEmail, toUser } from '../store/users';
-import type { Database, UserRow } from '../db/tables';
+import { findActiveUser, findActiveUserByEmail, holdActiveUser, toUser } from '../store/users';
 import { passwordMatches } from './passwords';
+import { signInLimit } from './signInLimit';
 
 const TOKEN_HOURS = 12;
 const REFRESH_TOKEN_HOURS = 60 * 24;
-
-// Failures count against one account, never against an address alone, so an office isn't locked out by one of its
-// people. The tighter limit is for one address, so a stranger elsewhere can't easily lock an account either.
-const FAILURE_WINDOW_MINUTES = 15;
-const FAILURES_FROM_ONE_ADDRESS = 10;
-const FAILURES_FROM_ANYWHERE = 50;
 
 const newToken = () => randomBytes(32).toString('base64url');
 const refreshExpiry = (now: Date) => addHours(now, REFRESH_TOKEN_HOURS).toISOString();
@@ -38,31 +31,25 @@ export async function signIn(services: Services, credentials: Credentials, addre
   const now = services.now();
   const orgId = foldIdentifier(credentials.orgCode);
   const email = foldIdentifier(credentials.email);
-  const attempt = { accountHash: sha256(JSON.stringify([orgId, email])), address };
-  const windowStart = subMinutes(now, FAILURE_WINDOW_MINUTES);
+  const limit = signInLimit(orgId, email, address, now);
 
-  const refuseIfLimited = async () => {
-    const addresses = await failureAddressesSince(db, attempt.accountHash, windowStart);
-    const fromHere = addresses.filter((each) => each === address);
-    if (fromHere.length >= FAILURES_FROM_ONE_ADDRESS || addresses.length >= FAILURES_FROM_ANYWHERE) {
-      throw refusals.tooManySignIns(FAILURE_WINDOW_MINUTES);
-    }
-  };
-
-  await refuseIfLimited();
+  await limit.refuseIfReached(db);
   const user = await findActiveUserByEmail(db, orgId, email);
   const matches = await passwordMatches(credentials.password, user?.passwordHash, passwordCost);
   // Guesses sent all at once passed the first check together.
-  await refuseIfLimited();
+  await limit.refuseIfReached(db);
   if (!user || !matches) {
-    await addFailure(db, { ...attempt, failedAt: now.toISOString() }, windowStart);
+    await limit.countFailure(db);
     throw refusals.wrongCredentials();
   }
 
   return db.transaction().execute(async (transaction) => {
+    // A new password ends every session, and so must end one whose old password was being checked just then.
+    const { passwordHash } = (await holdActiveUser(transaction, user)) ?? {};
+    if (passwordHash !== user.passwordHash) throw refusals.wrongCredentials();
     const refreshToken = newToken();
     const session = { refreshHash: sha256(refreshToken), orgId, userId: user.id, expiresAt: refreshExpiry(now) };
-    await clearFailures(transaction, attempt);
+    await limit.forgetFailures(transaction);
     await addSession(transaction, session, now);
     return issueToken(transaction, now, user, refreshToken);
   });

@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { beginListChange } from '../store/organisations';
 import { markRetired } from '../store/templates';
 
-export interface Retirement {
+interface Retirement {
   orgCode: string;
   templateId: string;
   version: number;

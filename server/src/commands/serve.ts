@@ -2,10 +2,10 @@ import { buildApp } from '../app';
 import { OperatorError } from '../errors';
 import { listen, type RunningServer } from '../http/listen';
 import { mailOptionsFrom } from '../mail/mailOptions';
-import { WEB_APP_DIR } from '../paths';
+import { holdsDemo, WEB_APP_DIR } from '../paths';
 import { openServices } from '../services';
 import type { Settings } from '../settings';
-import { holdsDemo } from './demo';
+import { hasOrganisations } from '../store/organisations';
 
 export async function serve(settings: Settings): Promise<RunningServer> {
   if (!settings.databaseUrl && holdsDemo(settings.dataDir)) {
@@ -19,5 +19,9 @@ export async function serve(settings: Settings): Promise<RunningServer> {
     webAppDir: WEB_APP_DIR,
     mail,
   });
-  return listen(app, services, settings);
+  const server = await listen(app, services, settings);
+  if (!(await hasOrganisations(services.db))) {
+    app.log.warn('The database is empty, so nobody can sign in. Run "site-audit import" with the same settings.');
+  }
+  return server;
 }

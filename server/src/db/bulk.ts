@@ -10,8 +10,10 @@ export function incoming<Column extends string>(...columns: Column[]) {
 // Keeps a statement well below the 32,766 parameters that SQLite allows.
 const ROWS_PER_STATEMENT = 500;
 
-export async function inBatches<Row>(rows: Row[], write: (batch: Row[]) => Promise<unknown>): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await write(rows.slice(start, start + ROWS_PER_STATEMENT));
-  }
+export async function inBatches<Row>(
+  rows: Row[],
+  work: (batch: Row[]) => Promise<unknown>,
+  size = ROWS_PER_STATEMENT,
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += size) await work(rows.slice(start, start + size));
 }

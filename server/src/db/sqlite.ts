@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -41,6 +43,16 @@ function switchToWal(connection: Sqlite.Database): void {
   }
 }
 
+/**
+ * SQLite would let every user of the machine read a new file, and gives its journals the same mode. A file that exists
+ * is never opened here, since closing it would drop this process's locks on it.
+ */
+export async function createPrivately(file: string): Promise<void> {
+  await writeFile(file, '', { flag: 'wx', mode: 0o600 }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EEXIST') throw error;
+  });
+}
+
 /** `source` is a file, `:memory:`, or the bytes that `serialize()` gave. */
 export function connectSqlite(source: string | Buffer): Sqlite.Database {
   const connection = new Sqlite(source, { timeout: LOCK_WAIT_MS });
@@ -76,5 +88,6 @@ export function sqliteDatabase(connection: Sqlite.Database): Database {
 
 /** Writes a consistent copy to a new file, while other processes go on writing. */
 export async function copySqlite(db: Database, file: string): Promise<void> {
+  await createPrivately(file);
   await sql`vacuum into ${file}`.execute(db);
 }

@@ -1,44 +1,27 @@
-import { describeAnswer, isStoredNumber, questionScore, type Subject, type User } from '@site-audit/core';
-import { stringify } from 'csv-stringify/sync';
+import { describeAnswer, questionScore, type Subject, type User } from '@site-audit/core';
 
 import type { NamedChecklist } from '../audits/checklistCache';
+import { BYTE_ORDER_MARK, csvRow, type Cell } from './csv';
 import type { ExportedAudit } from './submittedAudits';
 
-type Cell = string | number | null | undefined;
-
-export interface SheetSource {
+interface SheetSource {
   audit: ExportedAudit;
   checklist: NamedChecklist;
   subject?: Subject;
   users: Map<string, User>;
 }
 
-export interface Sheet {
-  header: string;
-  rowsOf(source: SheetSource): string;
-}
-
-/** A spreadsheet runs a cell that begins like a formula. An apostrophe keeps it text; `-18` needs none. */
-function asText(cell: string): string {
-  return /^(?:\s*[=+\-@＝＋－＠]|[\t\r])/.test(cell) && !isStoredNumber(cell) ? `'${cell}` : cell;
-}
-
-// Text is quoted when it holds anything that some spreadsheet takes for the end of a cell.
-const CSV = { record_delimiter: 'windows', quoted_match: /[\r\n\t;]/, cast: { string: asText } } as const;
-
 function sheet<Item>(
   itemsOf: (source: SheetSource) => Item[],
   columns: Record<string, (item: Item, source: SheetSource) => Cell>,
-): Sheet {
+) {
   const cells = Object.values(columns);
   return {
-    // Without a byte-order mark, Excel reads UTF-8 as a legacy code page.
-    header: stringify([Object.keys(columns)], { ...CSV, bom: true }),
-    rowsOf: (source) =>
-      stringify(
-        itemsOf(source).map((item) => cells.map((cell) => cell(item, source))),
-        CSV,
-      ),
+    header: BYTE_ORDER_MARK + csvRow(Object.keys(columns)),
+    rowsOf: (source: SheetSource) =>
+      itemsOf(source)
+        .map((item) => csvRow(cells.map((cell) => cell(item, source))))
+        .join(''),
   };
 }
 

@@ -17,7 +17,7 @@ function describeRevision(auditId: string, revision: Revision, uploads: Map<stri
     syncedAt,
     score,
     maxScore,
-    answers: answers.map((answer) => ({ ...answer, auditId })),
+    answers: answers.map(({ id, questionId, value, updatedAt }) => ({ id, questionId, value, updatedAt, auditId })),
     photos: photos.map((photo) => ({ ...photo, auditId, sha256: uploads.get(photo.id)?.sha256 })),
   };
 }

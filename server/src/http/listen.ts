@@ -2,8 +2,6 @@ import { messageOf, OperatorError } from '../errors';
 import type { Services } from '../services';
 import type { Api } from './api';
 
-export const LOOPBACK = '127.0.0.1';
-
 // Longer than an action waits for its e-mail.
 const SHUTDOWN_GRACE_MS = 20_000;
 const IDLE_SWEEP_MS = 100;

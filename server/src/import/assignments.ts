@@ -3,6 +3,7 @@ import { flag, type AuditRow, type Database, type PastAssigneeRow } from '../db/
 import { canonicalId } from '../ids';
 import { addPastAssignees, findAudits, saveAssignments } from '../store/audits';
 import { listTemplateVersions } from '../store/templates';
+import { differs } from './differs';
 import type { FileAudit } from './fileSchema';
 import type { Problems } from './problems';
 
@@ -26,6 +27,7 @@ export async function importAssignments(
   const versionNames = new Set(versions.map(({ id, version }) => versionName(id, version)));
   const newest = newestVersions(versions);
 
+  const updatedAt = now.toISOString();
   const changed: AuditRow[] = [];
   const replaced: PastAssigneeRow[] = [];
   audits.forEach((audit, index) => {
@@ -48,8 +50,8 @@ export async function importAssignments(
     const dueDate = audit.dueDate === undefined ? (old?.dueDate ?? null) : audit.dueDate;
     const cancelled = flag(audit.cancelled ?? old?.cancelled === 1);
     const plan = { templateId, templateVersion, subjectId, assignedTo, dueDate, cancelled };
-    if (old && JSON.stringify(old) === JSON.stringify({ ...old, ...plan })) return;
-    changed.push({ orgId, id, ...plan, closed: 0, updatedAt: now.toISOString() });
+    if (!differs(old, plan)) return;
+    changed.push({ orgId, id, ...plan, closed: 0, updatedAt });
     if (old && old.assignedTo !== assignedTo) replaced.push({ orgId, auditId: id, userId: old.assignedTo });
   });
   await addPastAssignees(db, replaced);

@@ -3,8 +3,8 @@ import {
   counterField,
   dayField,
   idField,
-  instantField,
   isBlank,
+  isInstant,
   optionSchema,
   questionSchema,
   scoreField,
@@ -25,6 +25,10 @@ const name = () =>
   string()
     .nullable()
     .test('filled', '${path} must not be blank', (text) => typeof text !== 'string' || !isBlank(text));
+
+/** Databases write a space for the T, and a zone as +0100 or +01. */
+export const standardInstant = (text: string) =>
+  text.replace(/(?<=^\S{10}) /, 'T').replace(/(?<=:[\d.]+[+-]\d\d)(\d\d)?$/, (minutes) => `:${minutes || '00'}`);
 
 /** Fields of the data model that the server sets itself, which a file copied from the API will hold. */
 const ignored = (...fields: string[]) =>
@@ -49,7 +53,13 @@ export const fileTemplateSchema = templateSchema
   .omit(['orgId'])
   .shape({
     ...ignored('orgId', 'retired'),
-    publishedAt: instantField().nullable(),
+    publishedAt: string()
+      .nullable()
+      .test(
+        'instant',
+        '${path} must be a time with its zone, such as 2027-01-15T09:30:00Z',
+        (text) => typeof text !== 'string' || isInstant(standardInstant(text)),
+      ),
     sections: array(fileSection.required()).required(),
   })
   .noUnknown(UNKNOWN_FIELDS)
@@ -61,7 +71,7 @@ const fileOrganisation = record({
   name: name(),
   logo: name(),
   pdfStyle: record({
-    ...ignored('logoUrl'),
+    logoUrl: mixed().nullable(),
     primaryColor: colourField().nullable(),
     headerText: string().nullable(),
     footerText: string().nullable(),
@@ -78,10 +88,15 @@ const fileUser = record({
   id: idField().required(),
   email: textField(320)
     .matches(/^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\s*$/, '${path} must be one e-mail address')
+    .test(
+      'visible',
+      '${path} holds an invisible character, as pasted text may. Type it again',
+      (email) => !/\p{C}/u.test(email?.trim() ?? ''),
+    )
     .nullable(),
   displayName: name(),
   role: string().oneOf(USER_ROLES).nullable(),
-  password: string().min(1).max(1024).nullable(),
+  password: string().min(1, '${path} is empty. Leave it out for a user who doesn’t sign in').max(1024).nullable(),
   active: boolean().nullable(),
 });
 

@@ -3,20 +3,19 @@ import path from 'node:path';
 import { foldIdentifier } from '@site-audit/core';
 
 import { moveOffRetiredVersions } from '../audits/templateVersions';
-import type { Database } from '../db/tables';
 import { canonicalId } from '../ids';
 import type { Services } from '../services';
-import { listSubjects, saveSubjects } from '../store/subjects';
 import { importAssignments } from './assignments';
 import { checkImportFile } from './checkFile';
-import type { FileSubject, ImportFile } from './fileSchema';
-import { importOrganisationRow, readLogoFile } from './organisation';
+import type { ImportFile } from './fileSchema';
+import { importOrganisationRow } from './organisation';
 import { Problems } from './problems';
 import { readJsonFile } from './readFile';
+import { importSubjects } from './subjects';
 import { importTemplates, prepareTemplates } from './templates';
 import { importUsers, prepareUsers } from './users';
 
-export interface ImportOptions {
+interface ImportOptions {
   /** The organisation of a bare template. */
   orgCode?: string;
   /** Where `organisation.logo` is looked for. */
@@ -24,23 +23,6 @@ export interface ImportOptions {
 }
 
 type Imported = ImportFile & { isNew: boolean };
-
-/** Returns the ids of all the organisation's subjects. */
-async function importSubjects(db: Database, orgId: string, subjects: FileSubject[], problems: Problems) {
-  const stored = new Map((await listSubjects(db, orgId)).map((subject) => [subject.id, subject]));
-  const rows = subjects.map(({ id, type, name, reference }, index) => {
-    const old = stored.get(id);
-    return {
-      orgId,
-      id,
-      type: problems.need(type ?? old?.type, `subjects[${index}].type`),
-      name: problems.need(name ?? old?.name, `subjects[${index}].name`),
-      reference: reference ?? old?.reference ?? '',
-    };
-  });
-  await saveSubjects(db, rows);
-  return new Set([...stored.keys(), ...rows.map((subject) => subject.id)]);
-}
 
 /** All or nothing. The slow work comes before the transaction, so that a running server waits only briefly. */
 export async function importOrganisation(
@@ -60,7 +42,10 @@ export async function importOrganisation(
   problems.checkUnique('subjects', idsOf(subjects));
   problems.checkUnique('audits', idsOf(audits).map(canonicalId));
   const templates = prepareTemplates(file.templates ?? [], problems);
-  const logo = organisation.logo ? await readLogoFile(organisation.logo, folder, problems) : undefined;
+  // Imported on demand, because the image library is slow to load.
+  const logo = organisation.logo
+    ? await (await import('./logo')).readLogoFile(organisation.logo, folder, problems)
+    : undefined;
   problems.throwIfAny();
   const users = await prepareUsers(services, orgId, file.users ?? []);
 

@@ -34,6 +34,6 @@ export class Problems {
       ...this.found.slice(0, MOST_SHOWN),
       ...(hidden > 0 ? [`And ${countOf(hidden, 'more problem')}.`] : []),
     ];
-    throw new OperatorError(['Nothing was imported.', ...lines].join('\n  '));
+    throw OperatorError.listing('Nothing was imported.', lines);
   }
 }

@@ -12,11 +12,11 @@ import {
 
 import { versionName } from '../audits/templateVersions';
 import type { Database } from '../db/tables';
-import { addTemplate, findTemplate } from '../store/templates';
-import type { FileQuestion, FileTemplate } from './fileSchema';
+import { addTemplate, findStoredTemplate } from '../store/templates';
+import { standardInstant, type FileQuestion, type FileTemplate } from './fileSchema';
 import type { Problems } from './problems';
 
-export type PreparedTemplate = Omit<FileTemplate, 'sections'> & { sections: Section[] };
+type PreparedTemplate = Omit<FileTemplate, 'sections'> & { sections: Section[] };
 
 const titleOf = ({ id, version }: Pick<FileTemplate, 'id' | 'version'>) => `Template "${id}" version ${version}`;
 
@@ -106,10 +106,17 @@ export async function importTemplates(
   problems: Problems,
 ): Promise<void> {
   for (const { id, version, name, publishedAt, sections } of templates) {
-    const stored = await findTemplate(db, { orgId, id, version });
+    const stored = await findStoredTemplate(db, { orgId, id, version });
     if (!stored) {
-      await addTemplate(db, { orgId, id, version, name, sections, publishedAt: publishedAt ?? now.toISOString() });
-    } else if (stored.name !== name || JSON.stringify(stored.sections) !== JSON.stringify(sections)) {
+      await addTemplate(db, {
+        orgId,
+        id,
+        version,
+        name,
+        sections,
+        publishedAt: publishedAt ? standardInstant(publishedAt) : now.toISOString(),
+      });
+    } else if (stored.name !== name || stored.sections !== JSON.stringify(sections)) {
       problems.add(`${titleOf(stored)} is already imported with other content. Give the changed one a new version.`);
     }
   }

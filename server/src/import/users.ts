@@ -6,10 +6,11 @@ import { flag, type Database, type UserRow } from '../db/tables';
 import type { Services } from '../services';
 import { endSessionsOf } from '../store/sessions';
 import { listAllUsers, saveUsers } from '../store/users';
+import { differs } from './differs';
 import type { FileUser } from './fileSchema';
 import type { Problems } from './problems';
 
-export type PreparedUser = FileUser & { newPasswordHash?: string };
+type PreparedUser = FileUser & { newPasswordHash?: string };
 
 const usersById = async (db: Database, orgId: string) =>
   new Map((await listAllUsers(db, orgId)).map((user) => [user.id, user]));
@@ -53,9 +54,10 @@ export async function importUsers(db: Database, orgId: string, users: PreparedUs
       active: flag(user.active ?? old?.active !== 0),
     };
   });
-  for (const row of rows) all.set(row.id, row);
+  const changed = rows.filter((row) => differs(all.get(row.id), row));
+  for (const row of changed) all.set(row.id, row);
   checkAddresses(all.values(), problems);
-  await saveUsers(db, rows);
+  await saveUsers(db, changed);
 
   const signedOut = users.filter((user) => user.newPasswordHash || user.active === false).map((user) => user.id);
   await inBatches(signedOut, (ids) => endSessionsOf(db, orgId, ids));

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+import { LOOPBACK } from '../loopback';
 import { dueDateInCalendar } from '../mail/email/calendar';
 import { titleInSubjectLine } from '../mail/email/wording';
 
@@ -49,9 +50,9 @@ export async function startInbox(shouldRefuse: () => boolean = () => false): Pro
   });
   // A sender that hangs up is reported as an error of the whole server, and would end the process.
   smtp.on('error', () => undefined);
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  await once(smtp.listen(0, LOOPBACK), 'listening');
   return {
-    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    url: `smtp://${LOOPBACK}:${(smtp.server.address() as AddressInfo).port}`,
     messages,
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };

@@ -1,6 +1,8 @@
 import { countOf, localTime, markup, Markup } from '@site-audit/core';
 import type { FastifyInstance } from 'fastify';
 
+import { refusals } from '../errors';
+import { isLoopback } from '../loopback';
 import { calendarIn, type Inbox, type ReceivedMail } from './inbox';
 
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
@@ -56,11 +58,13 @@ function inboxPage(messages: Inbox['messages'], open: ReceivedMail | undefined):
     </body></html>`.source;
 }
 
+/** The page needs no sign-in, so it stays on this machine even when the demo is open to the network. */
 export function serveInboxPage(app: FastifyInstance, { messages }: Inbox): void {
-  app.get<{ Querystring: { message?: string } }>('/inbox', (request, reply) =>
-    reply
+  app.get<{ Querystring: { message?: string } }>('/inbox', (request, reply) => {
+    if (!isLoopback(request.ip)) throw refusals.notFound('page');
+    return reply
       .type('text/html; charset=utf-8')
       .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' })
-      .send(inboxPage(messages, messages[Number(request.query.message)] ?? messages.at(-1))),
-  );
+      .send(inboxPage(messages, messages[Number(request.query.message)] ?? messages.at(-1)));
+  });
 }

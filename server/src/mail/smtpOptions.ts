@@ -1,23 +1,15 @@
-import { BlockList, isIP } from 'node:net';
+import { isIP } from 'node:net';
 import { unescape } from 'node:querystring';
 
 import type { SMTPTransportOptions } from 'nodemailer';
 
 import { OperatorError } from '../errors';
+import { isLoopback, LOOPBACK } from '../loopback';
 
 const URL_OPTIONS = ['requireTLS', 'ignoreTLS', 'tls.rejectUnauthorized', 'tls.servername', 'name', 'greetingTimeout'];
 
 /** Shorter than the wait for a reply, so that Resend doesn't find a dead connection still holding its action. */
 const GREETING_MS = 10_000;
-
-const loopback = new BlockList();
-loopback.addSubnet('127.0.0.0', 8);
-loopback.addAddress('::1', 'ipv6');
-
-export function isLoopback(host: string): boolean {
-  const family = isIP(host);
-  return family !== 0 && loopback.check(host, family === 6 ? 'ipv6' : 'ipv4');
-}
 
 function readUrl(smtpUrl: string): URL {
   const url = URL.canParse(smtpUrl) ? new URL(smtpUrl) : null;
@@ -48,7 +40,7 @@ function readFlag(query: URLSearchParams, option: string): boolean | undefined {
 export function smtpOptions(smtpUrl: string): SMTPTransportOptions {
   const { protocol, hostname, port, username, password, searchParams: query } = readUrl(smtpUrl);
   // Pinned, because nodemailer would ask DNS for it, and the answer could be another host.
-  const host = hostname.toLowerCase() === 'localhost' ? '127.0.0.1' : hostname.replace(/^\[|\]$/g, '');
+  const host = hostname.toLowerCase() === 'localhost' ? LOOPBACK : hostname.replace(/^\[|\]$/g, '');
   const isLocal = isLoopback(host);
   const secure = protocol === 'smtps:' || port === '465';
   const auth = username || password ? { user: unescape(username), pass: unescape(password) } : undefined;

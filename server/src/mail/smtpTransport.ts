@@ -4,8 +4,9 @@ import addressparser from 'nodemailer/lib/addressparser';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 
 import { OperatorError } from '../errors';
+import { isLoopback } from '../loopback';
 import { oneLine } from './plainText';
-import { isLoopback, smtpOptions } from './smtpOptions';
+import { smtpOptions } from './smtpOptions';
 import { MailError, NO_ANSWER_IN_TIME, type Mailbox, type MailTransport } from './transport';
 
 const QUOTED_REPLY_LENGTH = 200;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** A file is named by the SHA-256 of its bytes, so nothing that a client sends becomes a path, and none is changed. */
@@ -7,6 +7,7 @@ export interface PhotoFiles {
   /** Resolves once the file would survive a power cut. */
   write(sha256: string, bytes: Buffer): Promise<void>;
   read(sha256: string): Promise<Buffer>;
+  copy(sha256: string, destination: string): Promise<void>;
 }
 
 /** Flushes a file or a folder. */
@@ -34,19 +35,6 @@ export function diskPhotoFiles(root: string): PhotoFiles {
       await Promise.all([syncToDisk(path.dirname(file)), syncToDisk(root)]);
     },
     read: (sha256) => readFile(pathOf(sha256)),
-  };
-}
-
-export function memoryPhotoFiles(): PhotoFiles {
-  const files = new Map<string, Buffer>();
-  return {
-    async write(sha256, bytes) {
-      files.set(sha256, bytes);
-    },
-    async read(sha256) {
-      const bytes = files.get(sha256);
-      if (!bytes) throw new Error(`No photo has the hash ${sha256}.`);
-      return bytes;
-    },
+    copy: (sha256, destination) => copyFile(pathOf(sha256), destination),
   };
 }

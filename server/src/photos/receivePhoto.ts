@@ -6,7 +6,7 @@ import { refusals } from '../errors';
 import { sha256 } from '../hash';
 import { canonicalId } from '../ids';
 import type { Services } from '../services';
-import { addPhoto } from '../store/photos';
+import { addPhoto, findPhoto } from '../store/photos';
 import type { Caller } from '../store/sessions';
 import { isWholeJpeg } from './jpeg';
 
@@ -19,16 +19,18 @@ export async function receivePhoto(
   fields: PhotoFields,
   bytes: Buffer,
 ): Promise<string> {
-  const auditId = canonicalId(fields.auditId);
+  const [id, auditId] = [canonicalId(fields.id), canonicalId(fields.auditId)];
   const writers = (await auditWriters(db, orgId, auditId)) ?? [userId];
   if (!writers.includes(userId)) throw refusals.notYours('audit');
   if (!(await isWholeJpeg(bytes))) throw refusals.notAJpeg();
 
   const digest = sha256(bytes);
-  await photoFiles.write(digest, bytes);
+  const earlier = await findPhoto(db, orgId, id);
+  // The same bytes are written again, which mends a lost file. No row would ever name other bytes.
+  if (!earlier || earlier.sha256 === digest) await photoFiles.write(digest, bytes);
   const stored = await addPhoto(db, {
     orgId,
-    id: canonicalId(fields.id),
+    id,
     auditId,
     uploaderId: userId,
     caption: fields.caption ?? '',

@@ -4,7 +4,7 @@ import { renewSession, signIn } from '../auth/sessions';
 import { refusals } from '../errors';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-import { pingDatabase } from '../store/organisations';
+import { hasOrganisations } from '../store/organisations';
 
 // Anyone can call these, so they don't get to send what an audit may.
 const bodyLimit = 16 * 1024;
@@ -25,7 +25,7 @@ export function publicRoutes(api: Api, services: Services): void {
   );
 
   api.get('/health', { logLevel: 'warn', schema: { summary: 'Check the database', security: [] } }, async () => {
-    await pingDatabase(services.db).catch(() => Promise.reject(refusals.databaseDown()));
+    await hasOrganisations(services.db).catch(() => Promise.reject(refusals.databaseDown()));
     return { status: 'ok' };
   });
 }

@@ -3,6 +3,8 @@ import type { AuditRow, Database, PastAssigneeRow } from '../db/tables';
 import type { Caller } from './sessions';
 import type { TemplateKey } from './templates';
 
+const byId = (first: AuditRow, second: AuditRow) => (first.id < second.id ? -1 : 1);
+
 const auditsOf = (db: Database, orgId: string) => db.selectFrom('audits').where('orgId', '=', orgId);
 
 const openAssignmentsOf = (db: Database, { orgId, userId }: Caller) =>
@@ -14,14 +16,24 @@ export function findAudit(db: Database, orgId: string, id: string): Promise<Audi
 
 export async function findAudits(db: Database, orgId: string, ids: string[]): Promise<AuditRow[]> {
   const found: AuditRow[] = [];
-  await inBatches(ids, async (batch) =>
+  await inBatches(ids.toSorted(), async (batch) =>
     found.push(...(await auditsOf(db, orgId).selectAll().where('id', 'in', batch).execute())),
   );
   return found;
 }
 
-export function listOpenAssignments(db: Database, caller: Caller): Promise<AuditRow[]> {
-  return openAssignmentsOf(db, caller).selectAll().orderBy('id').execute();
+/** Sorted here: asked for this order, SQLite reads all the organisation's audits rather than use the assignee's index. */
+export async function listOpenAssignments(db: Database, caller: Caller): Promise<AuditRow[]> {
+  return (await openAssignmentsOf(db, caller).selectAll().execute()).sort(byId);
+}
+
+export function listVersionsAssignedTo(db: Database, caller: Caller) {
+  return openAssignmentsOf(db, caller).select(['templateId', 'templateVersion']).distinct().execute();
+}
+
+/** Cancelled assignments count, since an import can bring them back. */
+export function listVersionsInOpenAudits(db: Database, orgId: string) {
+  return auditsOf(db, orgId).where('closed', '=', 0).select(['templateId', 'templateVersion']).distinct().execute();
 }
 
 export async function countOpenAssignments(db: Database, caller: Caller): Promise<number> {
@@ -49,7 +61,7 @@ export function addPastAssignees(db: Database, rows: PastAssigneeRow[]): Promise
   );
 }
 
-/** A closed audit stays closed. */
+/** A closed audit stays closed. In order of id, because random UUIDs would scatter the writes over the whole index. */
 export function saveAssignments(db: Database, audits: AuditRow[]): Promise<void> {
   const updates = incoming(
     'templateId',
@@ -60,7 +72,7 @@ export function saveAssignments(db: Database, audits: AuditRow[]): Promise<void>
     'updatedAt',
     'cancelled',
   );
-  return inBatches(audits, (batch) =>
+  return inBatches(audits.toSorted(byId), (batch) =>
     db
       .insertInto('audits')
       .values(batch)

@@ -49,6 +49,6 @@ export async function updateOrganisation(db: Database, id: string, changes: Part
     .execute();
 }
 
-export async function pingDatabase(db: Database): Promise<void> {
-  await db.selectFrom('organisations').select('id').limit(1).execute();
+export async function hasOrganisations(db: Database): Promise<boolean> {
+  return (await db.selectFrom('organisations').select('id').limit(1).execute()).length > 0;
 }

@@ -2,6 +2,10 @@ import type { Database, PhotoRow } from '../db/tables';
 
 const photosOf = (db: Database, orgId: string) => db.selectFrom('photos').selectAll().where('orgId', '=', orgId);
 
+export function findPhoto(db: Database, orgId: string, id: string): Promise<PhotoRow | undefined> {
+  return photosOf(db, orgId).where('id', '=', id).executeTakeFirst();
+}
+
 /** Returns the row that stands, which is an earlier one when the id is known. */
 export async function addPhoto(db: Database, photo: PhotoRow): Promise<PhotoRow> {
   await db

@@ -8,10 +8,13 @@ export type TemplateVersion = Pick<TemplateRow, 'id' | 'version' | 'retiredReaso
 const template = (db: Database, { orgId, id, version }: TemplateKey) =>
   db.selectFrom('templates').where('orgId', '=', orgId).where('id', '=', id).where('version', '=', version);
 
+/** With its sections still as JSON. */
+export function findStoredTemplate(db: Database, key: TemplateKey) {
+  return template(db, key).select(['id', 'orgId', 'name', 'version', 'publishedAt', 'sections']).executeTakeFirst();
+}
+
 export async function findTemplate(db: Database, key: TemplateKey): Promise<Template | undefined> {
-  const row = await template(db, key)
-    .select(['id', 'orgId', 'name', 'version', 'publishedAt', 'sections'])
-    .executeTakeFirst();
+  const row = await findStoredTemplate(db, key);
   return row && { ...row, sections: JSON.parse(row.sections) as Template['sections'] };
 }
 

@@ -18,6 +18,16 @@ export function findActiveUser(db: Database, orgId: string, id: string) {
   return activeUsersOf(db, orgId).where('id', '=', id).executeTakeFirst();
 }
 
+/** Reads the user by an update that changes nothing, which holds the row until the transaction ends. */
+export function holdActiveUser(db: Database, { orgId, id }: Pick<UserRow, 'orgId' | 'id'>) {
+  return db
+    .updateTable('users')
+    .set({ active: 1 })
+    .where((row) => row.and({ orgId, id, active: 1 }))
+    .returningAll()
+    .executeTakeFirst();
+}
+
 export function findActiveUserByEmail(db: Database, orgId: string, foldedEmail: string) {
   return activeUsersOf(db, orgId).where('foldedEmail', '=', foldedEmail).executeTakeFirst();
 }

@@ -45,6 +45,14 @@ test('the inbox page opens the newest message or the one asked for, with its tex
   expect(await page()).not.toContain('<u>');
 });
 
+test('the inbox page is only for this machine', async () => {
+  const { app, close } = await startStandIn(organisationFile());
+  afterTest(close);
+  const statusFor = async (remoteAddress: string) =>
+    (await app.inject({ url: '/inbox', remoteAddress, headers: { 'x-forwarded-for': '127.0.0.1' } })).statusCode;
+  expect([await statusFor('127.0.0.1'), await statusFor('192.0.2.1')]).toEqual([200, 404]);
+});
+
 test.each(['2027-01-06T12:00:00Z', '2031-07-30T23:30:00Z'])('at %s the sample has one audit overdue', async (time) => {
   const now = new Date(time);
   const standIn = await startStandIn(undefined, { now: () => now });

@@ -4,7 +4,7 @@ import { keepingDirection, linesOf, oneLine } from '../plainText';
 import type { Assignment } from './assignment';
 import type { AssignmentImages } from './images';
 
-export const NO_ANSWER = 'Not answered';
+const NO_ANSWER = 'Not answered';
 export const CALENDAR_HINT = 'The due date is attached for your calendar.';
 
 export function subjectLine({ action }: Assignment): string {

@@ -4,7 +4,9 @@ import { jsonSchemaTransformer } from 'fastify-type-provider-yup';
 import { mixed, string } from 'yup';
 
 import { version } from '../../../package.json';
-import type { Api } from './api';
+import { buildApp } from '../app';
+import type { Api } from '../http/api';
+import { memoryServices } from '../standIn/memoryServices';
 
 /** An upload is checked as it streams in, so its route has no body schema of its own. */
 const PHOTO_FORM = {
@@ -22,7 +24,7 @@ const transform: SwaggerTransform = ({ schema, url }) => {
 };
 
 /** Registered before the routes, it lets `app.swagger()` describe them. */
-export function registerOpenApi(app: Api): void {
+function registerOpenApi(app: Api): void {
   app.register(swagger, {
     transform,
     openapi: {
@@ -32,4 +34,12 @@ export function registerOpenApi(app: Api): void {
       security: [{ token: [] }],
     },
   });
+}
+
+export async function openApiDocument(): Promise<object> {
+  const app = buildApp(await memoryServices(), { beforeRoutes: registerOpenApi });
+  await app.ready();
+  const document = app.swagger();
+  await app.close();
+  return document;
 }
