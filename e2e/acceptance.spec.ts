@@ -61,6 +61,7 @@ test('2. Offline capture', async ({ page, context, start, tabs, form, collect })
   await expect(form.option('exits', 'No')).toBeChecked();
   await expect(form.field('notes')).toHaveValue('Pallets at exit B');
   await form.back();
+  await expect(tabs.tab('Sync')).toHaveAccessibleDescription('4 pending items');
   await tabs.tab('Sync').click();
   await expect(tabs.pending()).toHaveText('4 pending items');
   await expect(page.getByTestId('queue-item')).toHaveText(['Photo', 'Photo', 'Report', `Action: ${ACTION.title}`]);

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { ActionFormPage } from './pages/actionForm';
 import { Questionnaire } from './pages/questionnaire';
 import { ReviewPage } from './pages/review';
+import { readPdf } from './pdf';
 import { expect, test } from './support/fixtures';
-import { organisationWith, template, yesNo } from './support/organisation';
+import { organisationWith, question, template, yesNo } from './support/organisation';
 
 const PAST = 'The due date can’t be in the past.';
 const organisation = () => organisationWith(template([yesNo('a'), yesNo('b', { label: 'Are the signs lit?' })]));
@@ -134,10 +135,11 @@ test('14 March picked in Denver is 14 March when synced in Auckland', async ({ p
   const { questions, action, review } = screens(page);
   const browser = await context.newCDPSession(page);
   const travelTo = (timezoneId: string) => browser.send('Emulation.setTimezoneOverride', { timezoneId });
-  const server = await start(organisation());
+  const server = await start(organisationWith(template([question('a', 'date', { label: 'Last inspected' })])));
   await travelTo('America/Denver');
   await page.clock.setFixedTime('2025-03-14T20:00:00-06:00');
   await tabs.openAudit();
+  await questions.fill('a', '2024-03-14');
   await questions.addAction('a');
   await action.save({ dueDate: '2025-03-14', assignee: 'lead@' });
 
@@ -151,8 +153,16 @@ test('14 March picked in Denver is 14 March when synced in Auckland', async ({ p
     .click();
   await action.save({ priority: 'High' });
   await questions.complete();
-  await expect(review.answer('a')).toContainText('Due 14 March 2025');
+  await expect(review.answer('a')).toContainText(/14 March 2024.*Due 14 March 2025/);
+  const preview = await review.previewPdf();
+  expect((await readPdf(await preview.pdf())).text).toMatch(/Last inspected 14 March 2024.*Due date 14 March 2025/i);
+  await preview.back();
   await review.markReady();
   await review.button('Sync now').click();
-  await expect.poll(server.emails).toMatchObject([{ text: expect.stringContaining('14 March 2025') }]);
+  // The e-mail is written from what the server stored.
+  await expect.poll(server.emails).toHaveLength(1);
+  const [{ text, dueDate }] = await server.emails();
+  expect(dueDate).toBe('2025-03-14');
+  expect(text).toContain('14 March 2025');
+  expect(text).toContain('14 March 2024');
 });

@@ -24,7 +24,6 @@ import { LinkedQuestion } from './LinkedQuestion';
 import { PriorityField } from './PriorityField';
 import { useDeleteAction, useDiscardDraft } from './useActionCommands';
 import { useErrorScroll } from './useErrorScroll';
-import { useLeaveGuard } from './useLeaveGuard';
 import { DescriptionField, TitleField } from './WordingFields';
 
 /** Complete or Mark ready lies under Save, so the form stays for long enough to catch a second tap. */
@@ -40,9 +39,6 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
   const { scroller, content, anchorOf, revealFirst } = useErrorScroll();
   const [finished, setFinished] = useState(false);
   const refused = Boolean(saved?.refused);
-  const hasDraft = changed && !refused;
-
-  useLeaveGuard(changed && refused && !finished);
 
   useEffect(() => {
     if (finished && navigation.isFocused()) navigation.goBack();
@@ -74,7 +70,7 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
             title={refused ? 'Correct action' : saved ? 'Edit action' : 'New action'}
             subtitle={subjectName}
             onBack={navigation.goBack}
-            right={hasDraft && <SaveIndicator auditId={key.auditId} />}
+            right={changed && <SaveIndicator auditId={key.auditId} />}
           />
           <SaveFailure auditId={key.auditId} />
         </>
@@ -116,7 +112,7 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
               />
             </View>
             <View className="flex-row flex-wrap gap-2">
-              {hasDraft && (
+              {changed && (
                 <Button
                   compact
                   variant="secondary"

@@ -3,6 +3,7 @@ import { countOf } from '@site-audit/core';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
+import { useId } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type Glyph } from '@/components/ui/Icon';
@@ -22,6 +23,8 @@ const TABS: [keyof TabRoutes, Glyph][] = [
 /** Our own, because the stock bar has a fixed height and cuts its labels off at large text sizes. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { data: pending = 0 } = useStoreQuery(['pending'], countQueue, EVERYTHING);
+  const pendingInWords = countOf(pending, 'pending item');
+  const badgeId = useId();
   const reportHeight = useReportedBarHeight();
   return (
     <View
@@ -31,14 +34,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" onLayout={reportHeight} className="w-full max-w-sheet flex-row self-center">
         {TABS.map(([name, icon]) => {
           const selected = state.routes[state.index]?.name === name;
-          const count = name === 'Sync' ? pending : 0;
+          const badged = name === 'Sync' && pending > 0;
           return (
             <View key={name} className="grow basis-0">
               <Pressable
                 role="tab"
                 aria-label={name}
                 aria-selected={selected}
-                accessibilityHint={count > 0 ? countOf(count, 'pending item') : undefined}
+                // The same words for a phone's screen reader and for a browser's.
+                {...(badged && { accessibilityHint: pendingInWords, 'aria-describedby': badgeId })}
                 onPress={() => navigation.navigate(name)}
                 className="min-h-[56px] grow items-center gap-0.5 pb-[6px] pt-[8px] active:bg-pressed"
                 {...pressOnSpace}
@@ -50,14 +54,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   {name}
                 </Text>
               </Pressable>
-              {count > 0 && (
+              {badged && (
                 <View
+                  id={badgeId}
+                  aria-label={pendingInWords}
                   aria-hidden
                   pointerEvents="none"
                   className="absolute left-1/2 top-[4px] ml-[5px] min-w-5 rounded-full bg-primary px-1.5 py-0.5"
                 >
                   <Text variant="caption" weight="bold" tone="inverse" centred testID="sync-badge">
-                    {count > 99 ? '99+' : count}
+                    {pending > 99 ? '99+' : pending}
                   </Text>
                 </View>
               )}

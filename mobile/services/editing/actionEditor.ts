@@ -79,8 +79,6 @@ export class ActionEditor {
   private keepDraft(): void {
     const { workspace, fields, acceptedDueDate } = this;
     const { key, saved } = this.source;
-    // Its audit has synced, so no Mark ready is left to point out a forgotten draft.
-    if (saved?.refused) return;
     if (this.isChanged()) typeDraft(workspace, { ...key, fields, acceptedDueDate, isEdit: saved !== null });
     else withdrawDraft(workspace, key);
   }

@@ -46,7 +46,7 @@ test('errors buzz and stand by their fields, and a picked date survives a kill',
   await button(`Action: Move the pallets, Medium priority, due ${formatDay(localDay(due), 'short')}`);
 });
 
-test('a refused action is corrected from Review, which asks before losing the correction', async () => {
+test('a refused action is corrected from Review, and the correction survives a kill', async () => {
   await press('Warehouse lead');
   await press('Save');
   await formClosed();
@@ -56,8 +56,12 @@ test('a refused action is corrected from Review, which asks before losing the co
   await press('Sync now');
   await press(/^Correct action:/);
   await fill('Title', 'Corrected');
-  await press('Back');
-  await press('Keep editing');
+  await expectText('save-state', 'Saved');
+
+  await relaunch();
+  await openAudit();
+  await see('Unsaved changes');
+  await press(/^Correct action:/);
   await press('Save');
   await formClosed();
   await see('E-mail sent');

@@ -175,18 +175,19 @@ it('is editable until Mark ready, and deletable until synced', async () => {
   expect(server.emails).toHaveLength(1);
 });
 
-it('can be corrected or discarded once refused, and keeps no draft', async () => {
-  const { open, auditor, device, workspace, network, server, drafts } = await setUp();
+it('can be corrected or discarded once refused, and a half-written correction survives a kill', async () => {
+  const { open, auditor, device, network, server, drafts } = await setUp();
   await auditor.readyAudit({ id: auditId, actions: 2 });
   network.on('PUT /actions', fates.refused(422), 2);
   await auditor.syncNow();
   const [first, second] = await auditor.actions(auditId);
-  const form = await open({ actionId: first.id });
-  await form.change({ assigneeId: 'second' });
-  expect(await drafts()).toEqual([]);
-  await form.save();
-  await deleteAction(workspace, second);
+  await (await open({ actionId: first.id })).change({ assigneeId: 'second' });
+  await device.launch();
+  expect(await auditor.actions(auditId)).toMatchObject([{ assigneeId: 'lead', refused: true, hasDraft: true }, {}]);
+  await (await open({ actionId: first.id })).save();
+  await deleteAction(device.workspace, second);
   await device.idle();
+  expect(await drafts()).toEqual([]);
   expect(await auditor.actions(auditId)).toMatchObject([{ assigneeId: 'second', notifyState: 'sent', refused: false }]);
   expect(await auditor.queue()).toEqual([]);
   expect(server.emails).toHaveLength(1);
