@@ -96,6 +96,32 @@ test('the camera shoots at full size, suits every layout, and is switched off on
   await expect.poll(() => page.evaluate(() => window.streams.some(({ active }) => active))).toBe(false);
 });
 
+test('a long caption wraps as one line of text, and the browser’s Back closes one layer at a time', async ({
+  page,
+  tabs,
+}) => {
+  const sheet = new PhotoSheet(page);
+  await sheet.addFromLibrary(1);
+  const caption = sheet.caption(1);
+  const oneLine = (await caption.boundingBox()).height;
+  await caption.fill('Pallets stacked against exit B,\nin front of the extinguisher and the alarm');
+  await caption.press('Enter');
+  await expect(caption).not.toBeFocused();
+  await expect(caption).toHaveValue('Pallets stacked against exit B, in front of the extinguisher and the alarm');
+  expect((await caption.boundingBox()).height).toBeGreaterThan(oneLine);
+
+  await sheet.thumbnails.first().click();
+  for (const layer of [sheet.viewer, sheet.dialog]) {
+    await expect(layer).toBeVisible();
+    await page.evaluate(() => history.back());
+    await expect(layer).toBeHidden();
+    await expect(page).toHaveURL(/Questionnaire/);
+  }
+  await expect(tabs.button('Complete')).toBeVisible();
+  await page.goBack();
+  await expect(tabs.button('New report')).toBeVisible();
+});
+
 test('a photo that meets the browser’s storage limit shows as Not saved until there is room', async ({
   page,
   context,

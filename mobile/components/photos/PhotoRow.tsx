@@ -27,6 +27,7 @@ export function PhotoRow({ photo, index, onView }: { photo: LocalPhoto; index: n
         <TextField
           label={`Caption for photo ${index + 1}`}
           hideLabel
+          wraps
           error={missing ? `${MISSING_FILE} Delete it and add it again.` : undefined}
           placeholder="Add a caption"
           limit={LIMITS.captionLength}

@@ -32,7 +32,6 @@ interface PhotoSheetProps {
 }
 
 export function PhotoSheet({ question, ...sheet }: PhotoSheetProps) {
-  // Here rather than in the open sheet, since a selection may still be on its way in when that closes.
   return question && <OpenSheet key={question.id} question={question} {...sheet} />;
 }
 

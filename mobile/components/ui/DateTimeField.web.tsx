@@ -1,3 +1,4 @@
+import { formatDay, isDay } from '@site-audit/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -18,8 +19,10 @@ export function DateTimeField({
   ...field
 }: DateTimeFieldProps) {
   const [focused, setFocused] = useState(false);
+  // The browser chooses the order of day and month, and 02/03 can be either.
+  const inWords = value && isDay(value) ? formatDay(value, 'weekday') : undefined;
   return (
-    <Field {...field}>
+    <Field hint={inWords} {...field}>
       <View className={fieldFrame({ error: field.error, focused, disabled })}>
         <input
           type={mode}

@@ -2,10 +2,12 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import {
   createContext,
   use,
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
   useSyncExternalStore,
+  type ContextType,
   type Dispatch,
   type PropsWithChildren,
   type SetStateAction,
@@ -15,9 +17,22 @@ import { Keyboard } from 'react-native';
 import { AppLayer, DialogLayer, type DialogLayerProps } from './Layer';
 
 type OverlayProps = Omit<DialogLayerProps, 'covered'>;
-type Overlays = ReadonlyMap<string, OverlayProps>;
+type Overlays = ReadonlyMap<string, OverlayProps & { navigation: ContextType<typeof NavigationContext> }>;
 
 const SetOverlays = createContext<Dispatch<SetStateAction<Overlays>> | null>(null);
+
+/** A browser's Back closes the top overlay, as Android's does. Of all the ways to leave, it alone comes from no screen. */
+function useCloseOnBrowserBack(overlays: Overlays): void {
+  useEffect(() => {
+    const open = [...overlays.values()];
+    const screen = open.find(({ navigation }) => navigation)?.navigation;
+    return screen?.addListener('beforeRemove', (event) => {
+      if (event.data.action.source !== undefined) return;
+      event.preventDefault();
+      open.at(-1)?.onClose();
+    });
+  }, [overlays]);
+}
 
 /**
  * Draws overlays over the app in the order they opened. They are plain views, not Modals, because iOS presents only
@@ -25,10 +40,11 @@ const SetOverlays = createContext<Dispatch<SetStateAction<Overlays>> | null>(nul
  */
 export function OverlayHost({ children }: PropsWithChildren) {
   const [overlays, setOverlays] = useState<Overlays>(new Map());
+  useCloseOnBrowserBack(overlays);
   return (
     <SetOverlays value={setOverlays}>
       <AppLayer covered={overlays.size > 0}>{children}</AppLayer>
-      {Array.from(overlays, ([id, overlay], index) => (
+      {Array.from(overlays, ([id, { navigation: _, ...overlay }], index) => (
         <DialogLayer key={id} covered={index < overlays.size - 1} {...overlay} />
       ))}
     </SetOverlays>
@@ -66,7 +82,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
         <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
       </NavigationContext>
     );
-    setOverlays((all) => new Map(all).set(id, { label, onClose, children: content }));
+    setOverlays((all) => new Map(all).set(id, { label, onClose, navigation, children: content }));
   }, [id, showing, setOverlays, navigation, route, label, onClose, children]);
 
   return null;

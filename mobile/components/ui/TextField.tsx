@@ -16,6 +16,9 @@ import { useAnnouncement } from './useAnnouncement';
 
 const NEAR_LIMIT = 0.9;
 
+/** Return ends the typing. A browser knows only the older `blurOnSubmit`, and keeps the line break without a handler. */
+const WRAPPING = { multiline: true, blurOnSubmit: true, onSubmitEditing: () => {} };
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength' | 'style' | 'editable'> {
   value: string;
   onChangeText: (text: string) => void;
@@ -23,6 +26,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLen
   trailing?: ReactNode;
   /** Hides the text, with a button to show it. */
   password?: boolean;
+  /** One line of text, which grows downwards rather than run out of sight. */
+  wraps?: boolean;
   /** In code points. */
   limit?: number;
   counter?: 'always' | 'nearLimit';
@@ -42,6 +47,7 @@ export function TextField({
   icon,
   trailing,
   password,
+  wraps,
   limit,
   counter = 'nearLimit',
   disabled,
@@ -56,7 +62,8 @@ export function TextField({
   // In a sheet `value` arrives one commit late, and a phone would meanwhile put the old text back and move the caret.
   const [text, showTyped] = useOptimistic(value);
 
-  const change = (typed: string) => {
+  const change = (raw: string) => {
+    const typed = wraps ? raw.replace(/[\r\n]+/g, ' ') : raw;
     const kept = limit === undefined ? typed : fitEdit(text, typed, limit);
     setCutText(kept === typed ? undefined : kept);
     startTransition(() => showTyped(kept));
@@ -92,6 +99,7 @@ export function TextField({
           placeholderTextColor={colours.faint}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...(password && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
+          {...(wraps && WRAPPING)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -101,7 +109,7 @@ export function TextField({
             onBlur?.(event);
           }}
           // A line height would push a single line off centre on iOS.
-          className={`min-w-0 flex-1 self-stretch py-2.5 pr-3 font-regular text-[1rem] text-ink ${icon ? 'pl-2' : 'pl-3'} ${input.multiline ? 'max-h-64 min-h-20 leading-6' : ''}`}
+          className={`min-w-0 flex-1 self-stretch py-2.5 pr-3 font-regular text-[1rem] text-ink ${icon ? 'pl-2' : 'pl-3'} ${input.multiline ? 'max-h-64 min-h-20 leading-6' : ''} ${wraps ? 'max-h-64 leading-6' : ''}`}
           style={directionStyle(text)}
           {...input}
         />

@@ -9,7 +9,7 @@ test('each failure to sign in says why and keeps what was typed, and a session t
   await press('Sign in');
   await app.waitFor(() => expect(app.screen.getAllByRole('alert')).toHaveLength(3));
   await signIn({ ...SIGN_IN, password: 'not the passphrase' });
-  await see(/password/);
+  await see('The organisation code, e-mail or password is wrong.');
   expect(app.screen.getByLabelText('E-mail')).toHaveDisplayValue(SIGN_IN.email);
 
   phone.connect('none');
