@@ -1,13 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Scope, Topic } from '@/services/store/store';
+import type { Scope, Store, Topic } from '@/services/store/store';
 
 import { useWorkspace } from './useSession';
 
 const ANY_RECORD: Topic[] = ['work', 'catalogue'];
 export const EVERYTHING: Topic[] = ['answers', ...ANY_RECORD];
 export const CATALOGUE: Topic[] = ['catalogue'];
+
+export interface StoreQuery<Result> {
+  key: QueryKey;
+  read: (scope: Scope) => Promise<Result>;
+}
+
+export function storeQueryOptions<Result>(store: Store, { key, read }: StoreQuery<Result>, topics = ANY_RECORD) {
+  return queryOptions({
+    queryKey: key,
+    queryFn: () => store.read(read),
+    meta: { topics },
+    networkMode: 'always',
+    staleTime: Infinity,
+    // SQLite is the cache. A copy kept here would open a screen on what was true last time.
+    gcTime: 0,
+  });
+}
 
 /**
  * Reads from the device's database, and again after each commit on one of `topics`. A screen that is covered catches
@@ -19,14 +36,5 @@ export function useStoreQuery<Result>(
   topics = ANY_RECORD,
 ): UseQueryResult<Result> {
   const { store } = useWorkspace();
-  return useQuery({
-    queryKey: key,
-    queryFn: () => store.read(read),
-    enabled: useIsFocused(),
-    meta: { topics },
-    networkMode: 'always',
-    staleTime: Infinity,
-    // SQLite is the cache. A copy kept here would open a screen on what was true last time.
-    gcTime: 0,
-  });
+  return useQuery({ ...storeQueryOptions(store, { key, read }, topics), enabled: useIsFocused() });
 }

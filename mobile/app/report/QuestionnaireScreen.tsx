@@ -11,20 +11,23 @@ import type { ScreenProps } from '@/hooks/routes';
 import { useAttachments } from '@/hooks/useAttachments';
 import { useAudit } from '@/hooks/useAudit';
 import { useOpenAudit } from '@/hooks/useOpenAudit';
+import { describeError } from '@/services/errors';
 
 export function QuestionnaireScreen({ navigation, route: { params } }: ScreenProps<'Questionnaire'>) {
   const { auditId } = params;
-  const { opened, failure } = useOpenAudit(auditId);
-  const { data: latest } = useAudit(auditId);
+  const { editor, failure } = useOpenAudit(auditId);
+  const { data: audit, error } = useAudit(auditId);
   const attachments = useAttachments(auditId);
 
-  const audit = latest ?? opened?.audit;
-  const problem = latest === null ? 'This audit is no longer on this device.' : failure;
+  const problem =
+    audit === null ? 'This audit is no longer on this device.' : (failure ?? (!audit && error && describeError(error)));
   const locked = audit && !isEditable(audit.status);
 
   // Photos and actions set the cards' heights, so the list waits for them rather than lay itself out twice.
-  if (opened && !problem && !locked && !attachments.isPending) {
-    return <Questionnaire key={auditId} {...opened} attachments={attachments.data} request={params} />;
+  if (audit && editor && !problem && !locked && !attachments.isPending) {
+    return (
+      <Questionnaire key={auditId} audit={audit} editor={editor} attachments={attachments.data} request={params} />
+    );
   }
   const goBack = () => navigation.goBack();
   return (

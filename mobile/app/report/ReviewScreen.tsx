@@ -22,7 +22,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
     EVERYTHING,
   );
   const { data: attachments, error: attachmentsError } = useAttachments(auditId);
-  const { opened, failure } = useOpenAudit(auditId);
+  const { editor, failure } = useOpenAudit(auditId);
 
   const readError = auditError ?? attachmentsError;
   const problem =
@@ -33,9 +33,9 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   }
 
   return (
-    <Screen top={<ReviewTopBar audit={audit} />} bottom={audit && opened && <ReviewBar audit={audit} />}>
-      {audit && opened && attachments ? (
-        <ReviewList audit={audit} editor={opened.editor} attachments={attachments} />
+    <Screen top={<ReviewTopBar audit={audit} />} bottom={audit && editor && <ReviewBar audit={audit} />}>
+      {audit && editor && attachments ? (
+        <ReviewList audit={audit} editor={editor} attachments={attachments} />
       ) : (
         <LoadingState />
       )}

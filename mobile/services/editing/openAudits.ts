@@ -1,4 +1,5 @@
 import { AnswerSheet, isEditable } from '@site-audit/core';
+import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../errors';
 import { listAnswers } from '../store/answers';
@@ -20,12 +21,13 @@ export interface Lease {
 }
 
 export async function readAnswerSheet(scope: Scope, audit: LocalAudit): Promise<AnswerSheet> {
-  return new AnswerSheet(await readChecklist(scope, audit), await listAnswers(scope, audit.id));
+  return new AnswerSheet(...(await Promise.all([readChecklist(scope, audit), listAnswers(scope, audit.id)])));
 }
 
 /** Gives every screen of one audit the same editor, and keeps that editor while it holds anything not yet on disk. */
 export class OpenAudits {
-  private readonly editors = new Map<string, AuditEditor>();
+  /** By audit id. */
+  readonly editors = createStore<Record<string, AuditEditor>>(() => ({}));
   private readonly holders = new Map<string, number>();
 
   constructor(
@@ -46,20 +48,20 @@ export class OpenAudits {
 
   /** For a deleted audit: an assignment can come back under the same id, and must come back empty. */
   forget(auditId: string): void {
-    this.editors.delete(auditId);
+    this.close(auditId);
     this.autosave.discard(auditId);
   }
 
   private open(auditId: string): Promise<OpenAudit> {
     return this.store.read(async (scope) => {
       const audit = await readAudit(scope, auditId);
-      const current = this.editors.get(auditId);
+      const current = this.editors.getState()[auditId];
       if (current) return { audit, editor: current };
       if (audit.problem) throw new AppError(audit.problem);
       const editor = new AuditEditor(auditId, await readAnswerSheet(scope, audit), this.autosave);
-      if (this.isOpen(auditId)) this.editors.set(auditId, editor);
       // The app may have ended while a parent was being typed, before its hidden answers were cleared.
       if (isEditable(audit.status)) editor.finishTyping();
+      if (this.isOpen(auditId)) this.editors.setState({ [auditId]: editor });
       return { audit, editor };
     });
   }
@@ -70,12 +72,16 @@ export class OpenAudits {
       this.holders.set(auditId, others);
       return;
     }
-    this.editors.get(auditId)?.finishTyping();
+    this.editors.getState()[auditId]?.finishTyping();
     this.holders.delete(auditId);
     this.closeUnused();
   }
 
   private closeUnused(): void {
-    for (const auditId of this.editors.keys()) if (!this.isOpen(auditId)) this.editors.delete(auditId);
+    for (const auditId of Object.keys(this.editors.getState())) if (!this.isOpen(auditId)) this.close(auditId);
+  }
+
+  private close(auditId: string): void {
+    this.editors.setState(({ [auditId]: _closed, ...others }) => others, true);
   }
 }
