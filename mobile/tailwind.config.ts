@@ -11,8 +11,18 @@ const fontFamily = Object.fromEntries(
 export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [nativewind],
-  // Each weight is a family, so `font-bold` must not also embolden it.
-  corePlugins: { fontWeight: false },
+  // Without this, each element of a page carries fifty variables.
+  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: {
+    // Views bring their own defaults, and this has a browser style two pseudo-elements for each.
+    preflight: false,
+    // Each weight is a family, so `font-bold` must not also embolden it.
+    fontWeight: false,
+    // Each would give every coloured element an inherited variable, which makes a browser restyle all that is inside it.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     screens: { md: `${breakpoints.tablet}px`, lg: `${breakpoints.wide}px` },
     extend: {

@@ -36,7 +36,7 @@ function overflowing(page: Page) {
   return page.evaluate(() => {
     const scrollsSideways = (element: Element | null) =>
       element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
-    const outside = [...document.querySelectorAll('[dir], [role], input, textarea, img, iframe')].filter((element) => {
+    const outside = [...document.querySelectorAll('.words, [role], input, textarea, img, iframe')].filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       // The viewer keeps the next photo waiting beside the screen.
       const waiting = element.matches('[aria-hidden=true] img');

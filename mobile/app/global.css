@@ -4,6 +4,7 @@
 
 /* These rules select elements, so they apply to the web build only. */
 body {
+  margin: 0;
   overscroll-behavior: none;
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
@@ -33,10 +34,5 @@ input::-ms-reveal {
 /* The stack undisplays a covered screen. Its list would measure every row as empty, and so draw them all. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
-}
-
-/* As on a phone, a long word in a row breaks instead of widening the row. */
-body [dir].flex-1 {
-  min-width: 0;
+  content-visibility: hidden;
 }

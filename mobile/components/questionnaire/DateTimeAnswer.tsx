@@ -1,8 +1,8 @@
 import { localDay, localTime } from '@site-audit/core';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Box } from '@/components/ui/elements';
 
 import type { AnswerProps } from './answerProps';
 
@@ -12,7 +12,7 @@ export function DateTimeAnswer({ item: { question }, entry: { value }, error, on
   const mode = question.type === 'time' ? 'time' : 'date';
   const { label, read } = PRESENT[mode];
   return (
-    <View className="flex-row flex-wrap items-start gap-2">
+    <Box className="flex-row flex-wrap items-start gap-2">
       <DateTimeField
         hideLabel
         mode={mode}
@@ -25,6 +25,6 @@ export function DateTimeAnswer({ item: { question }, entry: { value }, error, on
         className="shrink grow basis-48"
       />
       <Button variant="secondary" label={label} onPress={() => onChoose(read(new Date()))} />
-    </View>
+    </Box>
   );
 }

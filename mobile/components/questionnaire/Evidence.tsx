@@ -2,11 +2,11 @@ import type { ChecklistItem } from '@site-audit/core';
 import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
 import { Fragment } from 'react';
-import { View } from 'react-native';
 
 import { ActionList } from '@/components/actions/ActionList';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import type { Attachments } from '@/services/store/attachments';
 
 import { useQuestionnaire } from './QuestionnaireContext';
@@ -29,7 +29,7 @@ export function Evidence({ item, attachments }: { item: ChecklistItem; attachmen
         <PhotoStrip auditId={auditId} questionId={question.id} photos={photos} onPress={showPhotos} />
         {actions.length + drafts.length > 0 && <ActionList actions={actions} drafts={drafts} status="in_progress" />}
       </Fragment>
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           compact
           variant="secondary"
@@ -49,7 +49,7 @@ export function Evidence({ item, attachments }: { item: ChecklistItem; attachmen
             addAction(item);
           }}
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,19 +1,19 @@
 import { formatCount, formatScore, type Tally } from '@site-audit/core';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 
-import { useEditorState } from './QuestionnaireContext';
+import { useFollowingState } from './QuestionnaireContext';
 
 export function formatProgress({ answered, visible }: Tally): string {
   return `${formatCount(answered)} of ${formatCount(visible)}`;
 }
 
 export function Progress() {
-  const tally = useEditorState((state) => state.tally);
+  const tally = useFollowingState((state) => state.tally);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 px-[16px] py-[10px]">
+    <Box className="flex-row flex-wrap items-center gap-x-3 px-[16px] py-[10px]">
       <Text variant="small" tone="muted" testID="progress">
         {formatProgress(tally)}
       </Text>
@@ -21,6 +21,6 @@ export function Progress() {
       <Text variant="label" weight="bold" tone="primary" testID="score" accessibilityHint="Running score">
         {formatScore(tally)}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -7,10 +7,11 @@ import {
   type ChecklistItem,
 } from '@site-audit/core';
 import { useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { RequiredMark } from '@/components/ui/Field';
 import { ClearButton } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
@@ -45,31 +46,33 @@ export function QuestionCard({ item, attachments }: { item: ChecklistItem; attac
   };
 
   return (
-    <Card ref={card} testID={`question-${question.id}`} edge={answerTone(question, entry.value)} className="gap-3">
-      <View className="flex-row items-start gap-3">
-        <View className="min-h-8 min-w-8 items-center justify-center rounded-lg bg-primary px-1.5">
+    <Card
+      ref={card}
+      testID={`question-${question.id}`}
+      edge={answerTone(question, entry.value)}
+      className="relative gap-3"
+    >
+      <Box className="flex-row items-start gap-3">
+        <Box className="min-h-8 min-w-8 items-center justify-center rounded-lg bg-primary px-1.5">
           <Text variant="label" weight="bold" tone="inverse">
             {item.number}
           </Text>
-        </View>
+        </Box>
         <Text variant="subtitle" heading={3} className="flex-1 pt-1">
           {question.label}
           {question.mandatory && <RequiredMark />}
         </Text>
         {question.type === 'radio' && showsTiles(question) && !question.mandatory && (
           // Its room is kept, so that answering doesn't move the tiles under the thumb.
-          <View className="-m-[6px] h-[44px] w-[44px]">
+          <Box className="-m-[6px] h-[44px] w-[44px]">
             {entry.value !== null && <ClearButton label={question.label} onPress={() => choose(null)} />}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <Answer item={item} entry={entry} error={error} onChoose={choose} />
       <Evidence item={item} attachments={attachments} />
       {marked && (
-        <View
-          pointerEvents="none"
-          className="absolute -inset-y-px -left-1 -right-px rounded-2xl border-2 border-primary"
-        />
+        <Box className="pointer-events-none absolute -inset-y-px -left-1 -right-px rounded-2xl border-2 border-primary" />
       )}
     </Card>
   );

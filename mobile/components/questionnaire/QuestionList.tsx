@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScrollView } from '@/components/ui/keyboard';
@@ -9,30 +9,27 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { attachmentsOf, type AuditAttachments } from '@/services/store/attachments';
 
 import { QuestionCard } from './QuestionCard';
-import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
+import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 import { isQuestion, rowKey, rowType, toRows, type Row } from './rows';
 
 const DRAW_DISTANCE = 250;
+// A phone's screenful, so that the list measures its first rows in one pass.
+const FIRST_BATCH = { initialDrawBatchSize: 4 };
 // Lets the last card's buttons scroll clear of a toast.
 const CONTENT_STYLE = { paddingBottom: 72 };
 
 export function QuestionList({ attachments }: { attachments: AuditAttachments | undefined }) {
   const { editor, guide } = useQuestionnaire();
-  const visibleItems = useEditorState((state) => state.visibleItems);
-  const rows = toRows(editor.sheet.checklist, visibleItems);
+  const visibleItems = useFollowingState((state) => state.visibleItems);
+  // The cards beyond the screen's edge can wait until the first ones have been drawn.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const rows = useMemo(() => toRows(editor.sheet.checklist, visibleItems), [editor, visibleItems]);
   const [start] = useState(() => {
     const { place } = guide.state.getState();
     return place && place !== visibleItems[0] ? { item: place, index: rows.indexOf(place) } : undefined;
   });
 
-  // Typing can show or hide questions above the field, which would carry it off the screen and out of the list.
-  const previousRows = useRef(rows);
-  useLayoutEffect(() => {
-    const { place } = guide.state.getState();
-    const hasMoved = place && editor.isTyping(place) && rows.indexOf(place) !== previousRows.current.indexOf(place);
-    previousRows.current = rows;
-    if (hasMoved) guide.jumpTo(place, place, true);
-  }, [rows, editor, guide]);
+  useLayoutEffect(() => guide.followRows(rows), [rows, guide]);
 
   if (rows.length === 0) {
     return <EmptyState icon={ListChecks} message="This checklist has no questions. Tap Complete to review it." />;
@@ -48,7 +45,8 @@ export function QuestionList({ attachments }: { attachments: AuditAttachments | 
       renderScrollComponent={FormScrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      overrideProps={FIRST_BATCH}
       initialScrollIndex={start?.index}
       onLoad={() => start && guide.jumpTo(start.item, start.item, false)}
       onCommitLayoutEffect={guide.holdTarget}

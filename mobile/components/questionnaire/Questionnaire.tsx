@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Question } from '@site-audit/core';
-import { useDeferredValue, useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect, useState } from 'react';
 
 import { PhotoSheet } from '@/components/photos/PhotoSheet';
 import { StorageWarning } from '@/components/photos/StorageWarning';
+import { Box } from '@/components/ui/elements';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import type { StackRoutes } from '@/hooks/routes';
@@ -39,21 +38,10 @@ function nearestShown({ sheet, state }: AuditEditor, questionId: string | null |
   return visibleItems.find((item) => item.number >= number) ?? visibleItems.at(-1);
 }
 
-/**
- * A browser gives a covered screen no size, and a list that measures its rows then loses its place. So there the lists
- * are mounted anew on return, one render late, by when the guide knows of any question that was asked for.
- */
-function useHasLayout(): boolean {
-  const isFocused = useIsFocused();
-  const wasFocused = useDeferredValue(isFocused);
-  return Platform.OS !== 'web' || (isFocused && wasFocused);
-}
-
 export function Questionnaire({ audit, editor, attachments, request }: QuestionnaireProps) {
   const navigation = useAppNavigation();
   const { isTablet } = useBreakpoint();
   const isCramped = useIsCramped();
-  const hasLayout = useHasLayout();
   const [photosOf, setPhotosOf] = useState<Question | null>(null);
   const [parts] = useState<QuestionnaireParts>(() => ({
     editor,
@@ -91,18 +79,16 @@ export function Questionnaire({ audit, editor, attachments, request }: Questionn
   return (
     <QuestionnaireContext value={parts}>
       <Screen ground="tint" top={top} bottom={<CompleteBar />}>
-        {hasLayout && (
-          <View className="flex-1 flex-row">
-            {isTablet && <SectionTabs rail />}
-            <View className="flex-1">
-              <View className="border-b border-line bg-surface">
-                <Progress />
-                {!isTablet && !isCramped && <SectionTabs />}
-              </View>
-              <QuestionList attachments={attachments} />
-            </View>
-          </View>
-        )}
+        <Box className="flex-1 flex-row">
+          {isTablet && <SectionTabs rail />}
+          <Box className="flex-1">
+            <Box className="border-b border-line bg-surface">
+              <Progress />
+              {!isTablet && !isCramped && <SectionTabs />}
+            </Box>
+            <QuestionList attachments={attachments} />
+          </Box>
+        </Box>
       </Screen>
       <PhotoSheet auditId={audit.id} question={photosOf} onClose={() => setPhotosOf(null)} />
     </QuestionnaireContext>

@@ -1,5 +1,5 @@
 import type { ChecklistItem, Question } from '@site-audit/core';
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { AuditEditor, EditorState } from '@/services/editing/auditEditor';
@@ -24,4 +24,9 @@ export function useQuestionnaire(): QuestionnaireParts {
 
 export function useEditorState<Part>(select: (state: EditorState) => Part): Part {
   return useStore(useQuestionnaire().editor.state, select);
+}
+
+/** For what follows from an answer, such as a score or a revealed question: the answer itself is drawn first. */
+export function useFollowingState<Part>(select: (state: EditorState) => Part): Part {
+  return useDeferredValue(useEditorState(select));
 }

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
+import { Box } from '@/components/ui/elements';
 import { useSaveState } from '@/hooks/useSaveState';
 import { useWorkspace } from '@/hooks/useSession';
 
@@ -17,9 +17,9 @@ export function SaveIndicator({ auditId }: { auditId: string }) {
   const state = useSaveState(auditId);
   return (
     // Wide enough for either everyday state, so that the bar doesn't shift at each key.
-    <View testID="save-state" className="min-w-[4.75rem]">
+    <Box testID="save-state" className="min-w-[4.75rem]">
       <Badge {...BADGES[state]} className="justify-center" />
-    </View>
+    </Box>
   );
 }
 

@@ -1,21 +1,20 @@
 import { formatPoints } from '@site-audit/core';
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/Chip';
-import { pressOnSpace } from '@/components/ui/pressOnSpace';
+import { Box, Touchable } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import { useTextScale } from '@/components/ui/useTextScale';
 
 import { formatProgress } from './Progress';
-import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
+import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 
 const NO_TALLY = { answered: 0, visible: 0, score: 0, maxScore: 0 };
 
 function useSection(sectionIndex: number) {
   const { editor, guide } = useQuestionnaire();
-  const tally = useEditorState((state) => state.sectionTallies[sectionIndex] ?? NO_TALLY);
+  const tally = useFollowingState((state) => state.sectionTallies[sectionIndex] ?? NO_TALLY);
   const selected = useStore(guide.state, (state) => state.sectionIndex === sectionIndex);
   const title = editor.sheet.checklist.sections[sectionIndex]?.title || `Section ${sectionIndex + 1}`;
   const progress = `${formatProgress(tally)} answered`;
@@ -42,7 +41,7 @@ export function SectionChip({ sectionIndex }: { sectionIndex: number }) {
   const figures = tally.maxScore > 0 ? formatPoints(tally) : formatProgress(tally);
   const width = useFiguresWidth(figures);
   return (
-    <View className="max-w-[280px] px-[4px]">
+    <Box className="relative max-w-[280px] px-[4px]">
       <Chip
         role="tab"
         aria-label={name}
@@ -52,25 +51,20 @@ export function SectionChip({ sectionIndex }: { sectionIndex: number }) {
         selected={selected}
         onPress={show}
       />
-      <View
-        aria-hidden
-        pointerEvents="none"
-        className="absolute inset-y-0 right-[16px] justify-center"
-        style={{ width }}
-      >
-        <View className={`rounded-full py-0.5 ${selected ? 'bg-white/20' : 'bg-tint'}`}>
+      <Box aria-hidden className="pointer-events-none absolute inset-y-0 right-[16px] justify-center" style={{ width }}>
+        <Box className={`rounded-full py-0.5 ${selected ? 'bg-white/20' : 'bg-tint'}`}>
           <Text variant="caption" weight="semibold" tone={selected ? 'inverse' : 'neutral'} centred numberOfLines={1}>
             {figures}
           </Text>
-        </View>
-      </View>
-      <View pointerEvents="none" className="absolute inset-x-[16px] bottom-[4px] h-[3px]">
-        <View
+        </Box>
+      </Box>
+      <Box className="pointer-events-none absolute inset-x-[16px] bottom-[4px] h-[3px]">
+        <Box
           className={`h-full rounded-full ${selected ? 'bg-surface' : 'bg-primary'}`}
           style={{ width: `${(100 * tally.answered) / Math.max(1, tally.visible)}%` }}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -79,30 +73,29 @@ export function SectionRailRow({ sectionIndex }: { sectionIndex: number }) {
   const figures = formatPoints(tally);
   const width = useFiguresWidth(figures);
   return (
-    <View className="pb-1">
-      <Pressable
+    <Box className="relative pb-1">
+      <Touchable
         role="tab"
         aria-label={name}
         aria-selected={selected}
         onPress={show}
         className={`min-h-14 flex-row rounded-xl border-l-4 px-3 py-2.5 active:bg-pressed ${selected ? 'border-primary bg-tint' : 'border-transparent'}`}
         style={{ paddingRight: width + 12 }}
-        {...pressOnSpace}
       >
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text variant="label" weight="semibold" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption" tone={done ? 'success' : 'muted'}>
             {progress}
           </Text>
-        </View>
-      </Pressable>
-      <View aria-hidden pointerEvents="none" className="absolute right-[12px] top-2.5">
+        </Box>
+      </Touchable>
+      <Box aria-hidden className="pointer-events-none absolute right-[12px] top-2.5">
         <Text variant="label" weight="semibold" tone="muted">
           {figures}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

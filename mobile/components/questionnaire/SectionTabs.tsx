@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useEditorState, useQuestionnaire } from './QuestionnaireContext';
+import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 import { SectionChip, SectionRailRow } from './SectionTab';
+
+import { Box } from '@/components/ui/elements';
 
 const CHIPS_STYLE = { paddingHorizontal: 12 };
 const RAIL_STYLE = { padding: 8 };
@@ -13,8 +14,22 @@ const NO_POSITION_KEEPING = { disabled: true };
 
 /** The sections that have a question showing, as a row of chips or as a rail. */
 export function SectionTabs({ rail }: { rail?: boolean }) {
+  // The questions are drawn first. The tabs' room is kept, so nothing moves when they follow.
+  const isDue = useDeferredValue(true, false);
+  return (
+    <Box
+      role="tablist"
+      aria-label="Sections"
+      className={rail ? 'w-rail max-w-[40%] border-r border-line bg-surface' : 'min-h-[54px] pb-[10px]'}
+    >
+      {isDue && <TabList rail={rail} />}
+    </Box>
+  );
+}
+
+function TabList({ rail }: { rail?: boolean }) {
   const { guide } = useQuestionnaire();
-  const sectionIndexes = useEditorState(
+  const sectionIndexes = useFollowingState(
     useShallow(({ sectionTallies }) => sectionTallies.flatMap(({ visible }, index) => (visible > 0 ? index : []))),
   );
   const current = sectionIndexes.indexOf(useStore(guide.state, (state) => state.sectionIndex));
@@ -36,24 +51,18 @@ export function SectionTabs({ rail }: { rail?: boolean }) {
 
   const Tab = rail ? SectionRailRow : SectionChip;
   return (
-    <View
-      role="tablist"
-      aria-label="Sections"
-      className={rail ? 'w-rail max-w-[40%] border-r border-line bg-surface' : 'pb-[10px]'}
-    >
-      <FlashList
-        ref={list}
-        horizontal={!rail}
-        data={sectionIndexes}
-        keyExtractor={String}
-        renderItem={({ item }) => <Tab sectionIndex={item} />}
-        contentContainerStyle={rail ? RAIL_STYLE : CHIPS_STYLE}
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        drawDistance={100}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        onLoad={() => setLoaded(true)}
-      />
-    </View>
+    <FlashList
+      ref={list}
+      horizontal={!rail}
+      data={sectionIndexes}
+      keyExtractor={String}
+      renderItem={({ item }) => <Tab sectionIndex={item} />}
+      contentContainerStyle={rail ? RAIL_STYLE : CHIPS_STYLE}
+      maintainVisibleContentPosition={NO_POSITION_KEEPING}
+      drawDistance={100}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onLoad={() => setLoaded(true)}
+    />
   );
 }

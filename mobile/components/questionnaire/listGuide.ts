@@ -24,6 +24,9 @@ const SLIVER = 72;
 export class ListGuide {
   readonly state: StoreApi<GuideState>;
   private list: FlashListRef<Row> | null = null;
+  private rows: readonly Row[] = [];
+  /** A jump to a row that the list has yet to be given. */
+  private awaited: (() => void) | undefined;
   private visited: ChecklistItem | undefined;
 
   constructor(
@@ -40,6 +43,15 @@ export class ListGuide {
 
   attach(list: FlashListRef<Row> | null): void {
     this.list = list;
+  }
+
+  /** Typing can show or hide questions above the field, which would carry it off the screen and out of the list. */
+  followRows(rows: readonly Row[]): void {
+    const { place } = this.state.getState();
+    const hasMoved = place && this.editor.isTyping(place) && rows.indexOf(place) !== this.rows.indexOf(place);
+    this.rows = rows;
+    if (hasMoved) this.jumpTo(place, place, true);
+    else this.awaited?.();
   }
 
   /** Brings a question to the top and marks it. With `focus`, its field takes the keyboard if it has one. */
@@ -75,6 +87,7 @@ export class ListGuide {
   /** The auditor has turned to this question. */
   visit(item: ChecklistItem): void {
     this.visited = item;
+    this.awaited = undefined;
     this.state.setState(({ marked, jump }) => ({
       place: item,
       marked: marked === item ? item : null,
@@ -83,7 +96,8 @@ export class ListGuide {
   }
 
   jumpTo(row: Row, place: ChecklistItem, focus: boolean): void {
-    const index = this.rows().indexOf(row);
+    const index = this.rows.indexOf(row);
+    this.awaited = index < 0 ? () => this.jumpTo(row, place, focus) : undefined;
     if (!this.list || index < 0) return;
     if (!focus) Keyboard.dismiss();
     const jump = { row, focus };
@@ -98,7 +112,7 @@ export class ListGuide {
   /** The list aims at estimated heights, so its target moves as the rows around it are measured. */
   readonly holdTarget = (): void => {
     const { jump } = this.state.getState();
-    const layout = jump && this.list?.getLayout(this.rows().indexOf(jump.row));
+    const layout = jump && this.list?.getLayout(this.rows.indexOf(jump.row));
     if (layout) this.list?.scrollToOffset({ offset: layout.y, animated: false, skipFirstItemOffset: false });
   };
 
@@ -107,7 +121,7 @@ export class ListGuide {
     if (!list || this.state.getState().jump) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     const top = list.getAbsoluteLastScrollOffset();
-    const inView = this.rows()
+    const inView = this.rows
       .slice(startIndex, endIndex + 1)
       .filter((_, position) => {
         const layout = list.getLayout(startIndex + position);
@@ -120,8 +134,4 @@ export class ListGuide {
     const leading = !atEnd ? inView[0] : place === visited ? place : inView.at(-1);
     if (leading) this.state.setState({ place, sectionIndex: leading.sectionIndex });
   };
-
-  private rows(): readonly Row[] {
-    return this.list?.props.data ?? [];
-  }
 }

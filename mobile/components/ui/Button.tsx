@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
-import { Pressable, type View } from 'react-native';
+import { type View } from 'react-native';
 
+import { Touchable } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -45,7 +46,7 @@ export function Button({
   const { frame, ink } = VARIANTS[variant];
   const waiting = busy || running;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={waiting}
@@ -58,6 +59,6 @@ export function Button({
       <Text variant={compact ? 'label' : 'subtitle'} weight="semibold" tone={ink} centred className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

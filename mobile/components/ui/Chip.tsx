@@ -1,13 +1,8 @@
-import { Pressable, type PressableProps } from 'react-native';
-
+import { Touchable, type TouchableProps } from './elements';
 import { Icon, type Glyph } from './Icon';
-import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 
-interface ChipProps extends Pick<
-  PressableProps,
-  'aria-label' | 'className' | 'disabled' | 'onLayout' | 'style' | 'testID'
-> {
+interface ChipProps extends Pick<TouchableProps, 'aria-label' | 'className' | 'disabled' | 'style' | 'testID'> {
   label: string;
   onPress: () => void;
   icon?: Glyph;
@@ -21,18 +16,17 @@ export function Chip({ label, icon, selected, role = 'button', className = '', .
   const ink = selected ? 'inverse' : 'neutral';
   const state = { [STATE_ATTRIBUTE[role]]: selected };
   return (
-    <Pressable
+    <Touchable
       role={role}
       accessibilityState={{ selected }}
       className={`min-h-[44px] min-w-[44px] max-w-full flex-row items-center justify-center gap-2 rounded-xl border px-3 py-[6px] ${selected ? 'border-primary bg-primary active:bg-deep' : 'border-control bg-surface active:bg-pressed'} ${rest.disabled ? 'opacity-50' : ''} ${className}`}
       {...state}
-      {...(role !== 'button' && pressOnSpace)}
       {...rest}
     >
       {icon && <Icon icon={icon} tone={ink} size={16} />}
       <Text variant="label" weight="semibold" tone={ink} numberOfLines={1} className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
-
 import type { Tone } from '@/config/tokens';
 
 import { ChoiceTile } from './ChoiceTile';
+import { Box } from './elements';
 import { useTextScale } from './useTextScale';
 
 export interface Choice<Value extends string = string> {
@@ -47,7 +46,7 @@ export function ChoiceGroup<Value extends string>({
   const inRow = multiple || textScale > LARGE_TEXT_SCALE ? undefined : rowClass(choices);
   const checked = new Set<string>(typeof selected === 'string' ? [selected] : selected);
   return (
-    <View
+    <Box
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
       className={inRow ? 'flex-row flex-wrap gap-2' : 'gap-2'}
@@ -66,6 +65,6 @@ export function ChoiceGroup<Value extends string>({
           onPress={() => onPress(choice.value)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

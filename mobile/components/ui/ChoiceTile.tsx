@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
 
 import type { Tone } from '@/config/tokens';
 
+import { Box, Touchable } from './elements';
 import { Icon } from './Icon';
-import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 import { TONE_CLASSES } from './toneClasses';
 
@@ -36,21 +35,20 @@ export function ChoiceTile({
     : 'border-control bg-surface active:bg-pressed';
   const shape = stacked ? 'min-h-12 gap-3 px-3' : 'min-h-14 flex-wrap content-center justify-center gap-x-1 px-1';
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
       onPress={onPress}
       className={`flex-row items-center rounded-xl border-2 py-2 ${shape} ${colour} ${disabled && !checked ? 'opacity-60' : ''} ${className}`}
-      {...pressOnSpace}
     >
       {stacked ? (
-        <View
+        <Box
           className={`h-[22px] w-[22px] items-center justify-center ${role === 'radio' ? 'rounded-full' : 'rounded-[6px]'} ${checked ? TONE_CLASSES[tone].solid : 'border-2 border-neutral-solid'}`}
         >
           {checked && <Icon icon={Check} tone="inverse" size={16} />}
-        </View>
+        </Box>
       ) : (
         checked && <Icon icon={Check} tone={tone} size={16} />
       )}
@@ -63,6 +61,6 @@ export function ChoiceTile({
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -27,7 +27,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <Box className={`gap-1.5 ${className}`}>
       {!hideLabel && (
         <Text variant="label" tone="neutral">
           {label}
@@ -41,7 +41,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -57,14 +57,14 @@ export function RequiredMark() {
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
   return (
-    <View accessible role="alert" className="flex-row gap-1.5">
-      <View className="pt-0.5">
+    <Box accessible role="alert" className="flex-row gap-1.5">
+      <Box className="pt-0.5">
         <Icon icon={CircleAlert} tone="danger" size={16} />
-      </View>
+      </Box>
       <Text variant="small" tone="danger" className="flex-1">
         {message}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
-import { Pressable } from 'react-native';
-
 import type { Ink } from '@/config/tokens';
 
+import { Touchable } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { useSinglePress, type PressHandler } from './useSinglePress';
 
@@ -28,7 +27,7 @@ export function IconButton({
 }: IconButtonProps) {
   const { press, running } = useSinglePress(onPress);
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={running}
@@ -38,6 +37,6 @@ export function IconButton({
       className={`h-[44px] w-[44px] items-center justify-center rounded-full ${tone === 'inverse' ? 'active:bg-white/25' : 'active:bg-pressed'} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       <Icon icon={icon} tone={tone} size={size} />
-    </Pressable>
+    </Touchable>
   );
 }

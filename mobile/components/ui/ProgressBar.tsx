@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import type { Tone } from '@/config/tokens';
 
+import { Box } from './elements';
 import { TONE_CLASSES } from './toneClasses';
 
 interface ProgressBarProps {
@@ -15,7 +14,7 @@ interface ProgressBarProps {
 export function ProgressBar({ value, max, label, tone, className = '' }: ProgressBarProps) {
   const percent = max > 0 ? Math.min(100, Math.max(0, (value / max) * 100)) : 0;
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -24,10 +23,10 @@ export function ProgressBar({ value, max, label, tone, className = '' }: Progres
       aria-valuenow={Math.round(percent)}
       className={`h-1.5 overflow-hidden rounded-full bg-line ${className}`}
     >
-      <View
+      <Box
         className={`h-full rounded-full ${tone ? TONE_CLASSES[tone].solid : 'bg-primary'}`}
         style={{ width: `${percent}%` }}
       />
-    </View>
+    </Box>
   );
 }

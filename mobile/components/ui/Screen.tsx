@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Box, type BoxProps } from './elements';
 
 const GROUNDS = { page: 'bg-page', tint: 'bg-tint', surface: 'bg-surface' };
 
@@ -18,17 +19,17 @@ interface ScreenProps {
 export function Screen({ top, bottom, ground = 'page', children, testID }: ScreenProps) {
   const { left, right } = useSafeAreaInsets();
   return (
-    <View className={`flex-1 ${GROUNDS[ground]}`} testID={testID}>
+    <Box className={`flex-1 ${GROUNDS[ground]}`} testID={testID}>
       {top}
-      <View className="flex-1" style={{ paddingLeft: left, paddingRight: right }}>
+      <Box className="flex-1" style={{ paddingLeft: left, paddingRight: right }}>
         {children}
-      </View>
+      </Box>
       {bottom}
-    </View>
+    </Box>
   );
 }
 
 /** A centred column of readable width, with the side gutters. */
-export function Content({ className = '', ...rest }: ViewProps) {
-  return <View className={`w-full max-w-content self-center px-[16px] ${className}`} {...rest} />;
+export function Content({ className = '', ...rest }: BoxProps) {
+  return <Box className={`w-full max-w-content self-center px-[16px] ${className}`} {...rest} />;
 }

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { Pressable, View } from 'react-native';
 
+import { Box, Touchable } from './elements';
 import { Field, fieldFrame, type FieldProps } from './Field';
 import { Icon, type Glyph } from './Icon';
 import { IconButton } from './IconButton';
@@ -30,8 +30,8 @@ export function SelectField({
   const shown = value || placeholder;
   return (
     <Field {...field}>
-      <View className={`overflow-hidden ${fieldFrame({ error: field.error, disabled })}`}>
-        <Pressable
+      <Box className={`overflow-hidden ${fieldFrame({ error: field.error, disabled })}`}>
+        <Touchable
           role="button"
           aria-label={`${field.label}: ${shown}`}
           aria-haspopup="dialog"
@@ -45,9 +45,9 @@ export function SelectField({
             {shown}
           </Text>
           {!disabled && <Icon icon={ChevronDown} />}
-        </Pressable>
+        </Touchable>
         {onClear && value && !disabled ? <ClearButton label={field.label} onPress={onClear} /> : null}
-      </View>
+      </Box>
     </Field>
   );
 }

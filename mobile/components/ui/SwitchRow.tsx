@@ -1,8 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
 
+import { Box, Touchable } from './elements';
 import { Icon, type Glyph } from './Icon';
-import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 
 interface SwitchRowProps {
@@ -17,7 +16,7 @@ interface SwitchRowProps {
 /** The whole row is the switch, so a gloved thumb can't miss it. */
 export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps) {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -25,24 +24,23 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Swit
       disabled={disabled}
       onPress={() => onChange(!value)}
       className={`min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-tint ${disabled ? 'opacity-50' : ''}`}
-      {...pressOnSpace}
     >
       {icon && <Icon icon={icon} tone="primary" size={20} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="medium">{label}</Text>
         {hint ? (
           <Text variant="small" tone="muted">
             {hint}
           </Text>
         ) : null}
-      </View>
-      <View
+      </Box>
+      <Box
         className={`w-[52px] rounded-full p-[3px] ${value ? 'items-end bg-primary' : 'items-start bg-neutral-solid'}`}
       >
-        <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-surface">
+        <Box className="h-[26px] w-[26px] items-center justify-center rounded-full bg-surface">
           {value && <Icon icon={Check} tone="primary" size={16} />}
-        </View>
-      </View>
-    </Pressable>
+        </Box>
+      </Box>
+    </Touchable>
   );
 }

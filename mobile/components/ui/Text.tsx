@@ -1,9 +1,7 @@
-import type { Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-
 import type { Ink } from '@/config/tokens';
 
 import { directionStyle } from './direction';
+import { Words, type WordsProps } from './elements';
 
 const WEIGHTS = { regular: 'font-regular', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
@@ -31,14 +29,13 @@ const INKS: Record<Ink, string> = {
   danger: 'text-danger-ink',
 };
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: keyof typeof VARIANTS;
   tone?: Ink;
   weight?: keyof typeof WEIGHTS;
   /** Makes it a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
   centred?: boolean;
-  ref?: Ref<NativeText>;
 }
 
 /** Set size, weight and colour through the props: of two classes for one property, the later doesn't always win. */
@@ -56,14 +53,14 @@ export function Text({
   const look = VARIANTS[variant];
   const direction = centred ? undefined : directionStyle(Array.isArray(children) ? children[0] : children);
   return (
-    <NativeText
+    <Words
       role={heading && 'heading'}
       aria-level={heading}
       className={`${look.size} ${WEIGHTS[weight ?? look.weight]} ${INKS[tone]} ${centred ? 'text-center' : ''} ${className}`}
-      style={direction ? [direction, style] : style}
+      style={direction ? { ...direction, ...style } : style}
       {...rest}
     >
       {children}
-    </NativeText>
+    </Words>
   );
 }

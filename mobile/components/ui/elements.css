@@ -1,0 +1,53 @@
+/* React Native's defaults. :where() has no weight, so any utility class overrides them. */
+:where(.box, .words, input) {
+  box-sizing: border-box;
+  min-width: 0;
+  margin: 0;
+  border: 0 solid;
+  padding: 0;
+}
+
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-height: 0;
+}
+
+:where(.touchable) {
+  background: none;
+  text-align: start;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+:where(.touchable:disabled) {
+  pointer-events: none;
+}
+
+:where(.words) {
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+/* Each text runs in the direction of its own first letter. */
+:where(:not(.words) > .words) {
+  unicode-bidi: plaintext;
+}
+
+:where(.one-line, .few-lines) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+:where(.one-line) {
+  white-space: nowrap;
+}
+
+:where(.few-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+}
