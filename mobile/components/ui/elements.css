@@ -18,7 +18,6 @@
 
 :where(.touchable) {
   background: none;
-  text-align: start;
   cursor: pointer;
   touch-action: manipulation;
 }
@@ -35,6 +34,12 @@
 /* Each text runs in the direction of its own first letter. */
 :where(:not(.words) > .words) {
   unicode-bidi: plaintext;
+  text-align: start;
+}
+
+/* A View's children are all positioned, and one that isn't would be painted under its elder siblings. */
+:where(:not(.box, .words) > :is(.box, .words)) {
+  position: relative;
 }
 
 :where(.one-line, .few-lines) {
