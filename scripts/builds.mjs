@@ -91,8 +91,10 @@ function precompress(output) {
 }
 
 export function buildWeb() {
-  return buildIfChanged('mobile', 'the web app', async (output) => {
-    await expo(['export', '--platform', 'web', '--output-dir', output], { NODE_ENV: 'production' });
+  return buildIfChanged('mobile', 'the web app, which can take a minute or two', async (output) => {
+    // Its standard output is a list of every file, which would bury the demo's address.
+    const onlyErrors = { stdio: ['ignore', 'ignore', 'inherit'] };
+    await expo(['export', '--platform', 'web', '--output-dir', output], { NODE_ENV: 'production' }, onlyErrors);
     rmSync(path.join(output, 'metadata.json'));
     await writeServiceWorker(output);
     await precompress(output);

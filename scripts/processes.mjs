@@ -50,8 +50,8 @@ export function tool(packageName, args, options) {
   return run(process.execPath, [script, ...args], { label: packageName, ...options });
 }
 
-export function expo(args, env) {
-  return tool('expo', args, { cwd: APP, env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
+export function expo(args, env, options) {
+  return tool('expo', args, { ...options, cwd: APP, env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
 }
 
 export function siteAudit(args, options) {

@@ -5,7 +5,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../package.json';
 import { OperatorError } from './errors';
 import type { RunningServer } from './http/listen';
-import { holdsDatabase } from './paths';
+import { DEMO_DIR, holdsDatabase, holdsDemo } from './paths';
 import type { Services } from './services';
 import { readPort, readSettings } from './settings';
 
@@ -25,7 +25,8 @@ function closeOnSignal(server: RunningServer): void {
 async function withData(run: (services: Services) => Promise<string>, { mayCreate = false } = {}): Promise<void> {
   const settings = readSettings();
   if (!mayCreate && !settings.databaseUrl && !holdsDatabase(settings.dataDir)) {
-    throw new OperatorError(`There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
+    const demoHint = holdsDemo(DEMO_DIR) ? ` For the demo, set DATA_DIR=${DEMO_DIR}.` : '';
+    throw new OperatorError(`There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.${demoHint}`);
   }
   const { openServices } = await import('./services');
   const services = await openServices(settings);

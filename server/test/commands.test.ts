@@ -173,6 +173,7 @@ describe('demo', () => {
     expect(await demo.stop()).toEqual(saying(0, RegExp(`DEMO[^]*auditor@example.com[^]*${password}`)));
 
     expect(await runCommand(['export', 'DEMO', cwd], env)).toEqual(saying(1, /no organisation DEMO/));
+    expect(await runCommand(['export', 'DEMO', cwd], {}, '', cwd)).toEqual(saying(1, /set DATA_DIR=\.demo-data/));
     expect(await runCommand(['serve'], { DATA_DIR: path.join(cwd, '.demo-data') })).toEqual(
       saying(1, /holds the demo/),
     );

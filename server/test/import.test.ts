@@ -180,6 +180,12 @@ test('10,000 subjects and 1,000 assignments are imported', async () => {
   expect([(await list('/subjects')).length, (await list('/audits')).length]).toEqual([10_001, 1001]);
 });
 
+test('a mistake in each of very many records is still explained', async () => {
+  const { update } = await setUp();
+  const subjects = Array(50_000).fill({ id: 's', type: 'Asset', name: 7, reference: 7, ref: 'W-1' });
+  await expect(update({ subjects })).rejects.toThrow(/^Nothing was imported\.\s+In "s": subjects\[0]/);
+});
+
 const SAMPLES_DIR = process.env.SAMPLES_DIR;
 
 (SAMPLES_DIR ? test : test.skip).each([

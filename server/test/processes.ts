@@ -26,8 +26,8 @@ function spawnCommand(args: string[], env: object, cwd?: string) {
   return { child, ended, stop, output: () => output };
 }
 
-export function runCommand(args: string[], env: object = {}, input = '') {
-  const { child, ended } = spawnCommand(args, env);
+export function runCommand(args: string[], env: object = {}, input = '', cwd?: string) {
+  const { child, ended } = spawnCommand(args, env, cwd);
   child.stdin.end(input);
   return ended;
 }

@@ -1,6 +1,8 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+
+import { checkStrictly } from '@site-audit/core';
 import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
 import type { YupTypeProvider } from 'fastify-type-provider-yup';
-import type { IncomingMessage, ServerResponse } from 'node:http';
 import { ValidationError, type AnySchema, type InferType } from 'yup';
 
 import { refusals } from '../errors';
@@ -31,7 +33,7 @@ export type Api = FastifyInstance<
 /** Casts nothing, and stops at the first problem, so a list that is too long is refused before its entries are read. */
 export function checked<Schema extends AnySchema>(schema: Schema, value: unknown): InferType<Schema> {
   try {
-    return schema.validateSync(value, { strict: true, disableStackTrace: true });
+    return checkStrictly(schema, value);
   } catch (error) {
     throw refusals.invalidRequest(ValidationError.isError(error) ? describeProblem(error) : 'it can’t be read.');
   }

@@ -1,4 +1,4 @@
-import { foldIdentifier, formatCount, LIMITS } from '@site-audit/core';
+import { checkStrictly, foldIdentifier, formatCount, LIMITS } from '@site-audit/core';
 import { ValidationError, type AnySchema, type InferType } from 'yup';
 
 import { OperatorError } from '../errors';
@@ -25,11 +25,8 @@ function nearestId(content: unknown, path = ''): string | undefined {
   return typeof id === 'string' ? id : undefined;
 }
 
-function checkAgainst<Schema extends AnySchema>(
-  schema: Schema,
-  content: unknown,
-  templates: unknown[],
-): InferType<Schema> {
+/** Comes before the schema, so that a template past the limit is refused without its questions being read. */
+function checkSizes(templates: unknown[]): void {
   const problems = new Problems();
   for (const template of templates) {
     const size = listIn(template, 'sections').flatMap((section) => listIn(section, 'questions')).length;
@@ -38,10 +35,21 @@ function checkAgainst<Schema extends AnySchema>(
     problems.add(`Template "${String(fieldOf(template, 'id'))}" has ${count} questions, and the limit is ${limit}.`);
   }
   problems.throwIfAny();
+}
+
+function checkAgainst<Schema extends AnySchema>(
+  schema: Schema,
+  content: unknown,
+  abortEarly = false,
+): InferType<Schema> {
   try {
-    return schema.validateSync(content, { strict: true, abortEarly: false, disableStackTrace: true });
+    return checkStrictly(schema, content, { abortEarly });
   } catch (error) {
-    for (const problem of ValidationError.isError(error) ? error.inner : []) {
+    // yup runs out of stack when it gathers some hundred thousand problems. The first then stands for them all.
+    if (error instanceof RangeError && !abortEarly) return checkAgainst(schema, content, true);
+    if (!ValidationError.isError(error)) throw error;
+    const problems = new Problems();
+    for (const problem of abortEarly ? [error] : error.inner) {
       const id = nearestId(content, problem.path);
       problems.add(`${id ? `In "${id}": ` : ''}${describeProblem(problem)}`);
     }
@@ -55,9 +63,11 @@ export function checkImportFile(content: unknown, orgCode?: string): ImportFile 
   if (fieldOf(content, 'sections') !== undefined) {
     if (orgCode === undefined)
       throw new OperatorError('This file is one template. Name its organisation with --org CODE.');
-    return { organisation: { code: orgCode }, templates: [checkAgainst(fileTemplateSchema, content, [content])] };
+    checkSizes([content]);
+    return { organisation: { code: orgCode }, templates: [checkAgainst(fileTemplateSchema, content)] };
   }
-  const file = checkAgainst(importFileSchema, content, listIn(content, 'templates'));
+  checkSizes(listIn(content, 'templates'));
+  const file = checkAgainst(importFileSchema, content);
   if (orgCode !== undefined && foldIdentifier(orgCode) !== foldIdentifier(file.organisation.code)) {
     throw new OperatorError(`--org names ${orgCode}, but the file is for ${file.organisation.code}.`);
   }

@@ -49,11 +49,9 @@ function toQuestion({
     mandatory: mandatory ?? false,
     order,
   };
-  return {
-    ...question,
-    maxScore: maxScore ?? bestAttainableScore(question) ?? undefined,
-    showIf: showIf ? { questionId: showIf.questionId, equals: showIf.equals } : undefined,
-  };
+  question.maxScore = maxScore ?? bestAttainableScore(question) ?? undefined;
+  question.showIf = showIf ? { questionId: showIf.questionId, equals: showIf.equals } : undefined;
+  return question;
 }
 
 function canBeAnswered(parent: Question, equals: string): boolean {
