@@ -1,10 +1,12 @@
-import { useRef, type ComponentProps, type PropsWithChildren } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ComponentProps, type PropsWithChildren } from 'react';
 import { ScrollView, TextInput, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  KeyboardEvents,
   KeyboardStickyView,
   useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,11 +27,21 @@ export function useIsCrowdedByKeyboard(): boolean {
 }
 
 /** Keeps the focused field above the keyboard and the bottom bar. Also fits FlashList's `renderScrollComponent`. */
-export function FormScrollView(props: ComponentProps<typeof KeyboardAwareScrollView>) {
+export function FormScrollView({ ref, ...props }: ComponentProps<typeof KeyboardAwareScrollView>) {
   const clearance = useBarClearance();
   const isShort = useIsShort();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useImperativeHandle<typeof scroller.current, typeof scroller.current>(ref, () => scroller.current, []);
+
+  // The library aims once, as the keyboard starts to rise, and a list may still be jumping or measuring its rows then.
+  useEffect(() => {
+    const shown = KeyboardEvents.addListener('keyboardDidShow', () => scroller.current?.assureFocusedInputVisible());
+    return () => shown.remove();
+  }, []);
+
   return (
     <KeyboardAwareScrollView
+      ref={scroller}
       bottomOffset={isShort ? ROOM_UNDER_FIELD / 2 : clearance + ROOM_UNDER_FIELD}
       keyboardShouldPersistTaps="handled"
       {...props}
