@@ -9,6 +9,7 @@ import { useWait } from '@/hooks/useWait';
 import type { LocalAudit } from '@/services/store/auditQueries';
 import { listQueue } from '@/services/store/queue';
 
+import { Remedies } from './Remedies';
 import { Standing } from './Standing';
 import { failureOf } from './wording';
 
@@ -20,8 +21,9 @@ function StillQueued({ audit }: { audit: LocalAudit }) {
   const wait = waitOf(queued);
   if (!wait) return <Banner message={`Sending: ${countOf(items.length, 'item')} to go.`} />;
   return (
-    <Card edge={failureOf(queued) ? 'danger' : 'warning'}>
+    <Card edge={failureOf(queued) ? 'danger' : 'warning'} className="gap-2">
       <Standing queued={queued} wait={wait} />
+      <Remedies queued={queued} wait={wait} />
     </Card>
   );
 }

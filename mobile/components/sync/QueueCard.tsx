@@ -1,4 +1,4 @@
-import { countOf, type SyncItemKind } from '@site-audit/core';
+import { countOf, isEditable, type SyncItemKind } from '@site-audit/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -7,16 +7,17 @@ import { View } from 'react-native';
 
 import { StatusBadge } from '@/components/audits/StatusBadge';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { useSyncState } from '@/hooks/useSync';
+import type { LocalAudit } from '@/services/store/auditQueries';
 import type { QueueItem } from '@/services/store/queue';
 import type { QueuedAudit } from '@/services/store/queuedAudits';
 import type { Wait } from '@/services/sync/waiting';
 
+import { Remedies } from './Remedies';
 import { Standing } from './Standing';
 
 const KINDS: Record<SyncItemKind, { name: string; icon: Glyph }> = {
@@ -59,10 +60,19 @@ function ItemsOfKind({ kind, items }: { kind: SyncItemKind; items: QueueItem[] }
   );
 }
 
+function QueueBadge({ audit: { status, unsentActions } }: { audit: LocalAudit }) {
+  if (isEditable(status)) return <Badge icon={Pause} label="Until marked ready" />;
+  // "Synced" in green would say that nothing here is left to do.
+  if (status === 'synced')
+    return <Badge icon={Flag} tone="warning" label={`${countOf(unsentActions, 'action')} to send`} />;
+  return <StatusBadge status={status} />;
+}
+
 export function QueueCard({ queued, wait }: { queued: QueuedAudit; wait: Wait | null }) {
   const open = useOpenScreen();
   const { audit, items } = queued;
-  const unready = wait?.reason === 'unready';
+  const unready = isEditable(audit.status);
+  const label = unready ? 'Continue' : 'Open report';
   return (
     <Card className="gap-2.5" testID={`queue-${audit.id}`}>
       <View className="flex-row flex-wrap items-start justify-between gap-2">
@@ -74,18 +84,16 @@ export function QueueCard({ queued, wait }: { queued: QueuedAudit; wait: Wait | 
             {audit.templateName}
           </Text>
         </View>
-        {unready ? <Badge icon={Pause} label="Until marked ready" /> : <StatusBadge status={audit.status} />}
+        <QueueBadge audit={audit} />
       </View>
+      {wait && !unready && <Standing queued={queued} wait={wait} />}
       <ItemsOfKind kind="photo" items={items} />
       <ItemsOfKind kind="audit" items={items} />
       <ItemsOfKind kind="action" items={items} />
-      {wait && !unready && <Standing queued={queued} wait={wait} />}
-      <Button
-        compact
-        variant={unready ? 'secondary' : 'ghost'}
-        label={unready ? 'Continue' : 'Open report'}
-        aria-label={`${unready ? 'Continue' : 'Open report'}: ${audit.subjectName}`}
-        onPress={() => open(audit)}
+      <Remedies
+        queued={queued}
+        wait={wait}
+        also={{ label, 'aria-label': `${label}: ${audit.subjectName}`, onPress: () => open(audit) }}
       />
     </Card>
   );

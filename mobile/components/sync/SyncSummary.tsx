@@ -21,7 +21,7 @@ import { useWait } from '@/hooks/useWait';
 import { readAccountTimes } from '@/services/store/accounts';
 import type { QueuedAudit } from '@/services/store/queuedAudits';
 
-import { formatBytes } from './wording';
+import { formatBytes, TAPPED_OFFLINE } from './wording';
 
 function Progress({ queue }: { queue: QueuedAudit[] }) {
   const waitOf = useWait();
@@ -34,20 +34,31 @@ function Progress({ queue }: { queue: QueuedAudit[] }) {
     <View className="gap-1.5">
       <ProgressBar value={sent.items} max={items} label="Sync progress" />
       <Text variant="caption" tone="muted">
-        {`${sent.items} of ${items} sent${bytes > 0 ? ` · ${formatBytes(sent.bytes)} of ${formatBytes(bytes)}` : ''}`}
+        {`${sent.items} of ${items} sent`}
+        {sent.bytes > 0 && ` · ${formatBytes(sent.bytes)} of ${formatBytes(bytes)}`}
       </Text>
     </View>
   );
 }
 
+function LastSync({ refreshing }: { refreshing: boolean }) {
+  const { clock } = useWorkspace().device;
+  const lastSyncAt = useStoreQuery(['times'], readAccountTimes).data?.lastSyncAt;
+  const last = lastSyncAt ? `Last sync ${describeMoment(lastSyncAt, clock.now())}` : 'Not synced yet';
+  return (
+    <Text variant="small" tone="muted">
+      {refreshing ? 'Checking for changes…' : last}
+    </Text>
+  );
+}
+
 export function SyncSummary({ queue }: { queue: QueuedAudit[] }) {
-  const { sync, device } = useWorkspace();
-  const { refresh } = useRefresh();
+  const { sync } = useWorkspace();
+  const { refresh, refreshing } = useRefresh();
   const run = useCommand();
   const toast = useToast();
   const open = useOpenScreen();
   const offline = useIsOffline();
-  const lastSyncAt = useStoreQuery(['times'], readAccountTimes).data?.lastSyncAt;
   const pending = queue.reduce((count, { items }) => count + items.length, 0);
 
   const syncNow = () => {
@@ -58,29 +69,29 @@ export function SyncSummary({ queue }: { queue: QueuedAudit[] }) {
         action: { label: 'Open', onPress: () => open(first.audit) },
       });
     } else if (offline) {
-      toast({ message: 'You’re offline. Sync starts by itself when the connection returns.' });
+      toast({ message: TAPPED_OFFLINE });
     }
     // Not awaited: the button stays usable, and the engine joins a second tap to the run in progress.
     void run(() => sync.syncNow(refresh));
   };
 
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-[12px]">
-        <View className="rounded-xl bg-tint p-[12px]">
-          <Icon icon={pending > 0 ? CloudUpload : CloudCheck} tone="primary" size={22} />
+    <Card className="gap-3 md:flex-row md:items-center md:gap-6">
+      <View className="gap-3 md:flex-1">
+        <View className="flex-row items-center gap-[12px]">
+          <View className="rounded-xl bg-tint p-[12px]">
+            <Icon icon={pending > 0 ? CloudUpload : CloudCheck} tone="primary" size={22} />
+          </View>
+          <View className="flex-1">
+            <Text variant="subtitle" weight="bold" role="status" testID="pending-count">
+              {pending > 0 ? countOf(pending, 'pending item') : 'No pending items'}
+            </Text>
+            <LastSync refreshing={refreshing} />
+          </View>
         </View>
-        <View className="flex-1">
-          <Text variant="subtitle" weight="bold" role="status" testID="pending-count">
-            {pending > 0 ? countOf(pending, 'pending item') : 'No pending items'}
-          </Text>
-          <Text variant="small" tone="muted">
-            {lastSyncAt ? `Last sync ${describeMoment(lastSyncAt, device.clock.now())}` : 'Not synced yet'}
-          </Text>
-        </View>
+        <Progress queue={queue} />
       </View>
-      <Progress queue={queue} />
-      <Button label="Sync now" icon={RefreshCw} onPress={syncNow} />
+      <Button label="Sync now" icon={RefreshCw} onPress={syncNow} className="md:min-w-48" />
     </Card>
   );
 }

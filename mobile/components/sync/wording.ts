@@ -11,15 +11,7 @@ export function formatBytes(bytes: number): string {
   return megabytes >= 0.95 ? `${megabytes.toFixed(1)} MB` : `${Math.ceil(bytes / 1024)} KB`;
 }
 
-const WAITS = {
-  unready: 'It is sent once you mark it ready.',
-  needsRetry: '',
-  offline: 'Offline. It syncs when the connection returns.',
-  signIn: 'Waiting for you to sign in.',
-  storage: 'Sync can’t save its progress. Free some space on this device, and it carries on.',
-  wifi: 'Waiting for Wi-Fi.',
-  onScreen: 'It syncs when you leave this screen. Until then you can reopen it.',
-};
+export const TAPPED_OFFLINE = 'You’re offline. Sync starts by itself when the connection returns.';
 
 /** Why the audit, or one of its actions, last failed to arrive; null if nothing has failed. */
 export function failureOf({ audit, items }: QueuedAudit): string | null {
@@ -27,12 +19,32 @@ export function failureOf({ audit, items }: QueuedAudit): string | null {
   return audit.status === 'synced' ? (items.find((item) => item.lastError)?.lastError ?? null) : null;
 }
 
-/** What went wrong, if anything, and what happens next. */
-export function describeStanding(queued: QueuedAudit, wait: Wait | null): string {
-  if (!wait) return '';
-  const failure = failureOf(queued);
-  if (wait.reason === 'onScreen' && failure) return failure;
-  const exhausted = wait.reason === 'needsRetry' && queued.items.some((item) => item.attempts >= LIMITS.syncAttempts);
-  const next = wait.reason === 'backoff' ? `Next try at ${localTime(wait.until)}.` : WAITS[wait.reason];
-  return [failure, exhausted && `Stopped after ${LIMITS.syncAttempts} attempts.`, next].filter(Boolean).join(' ');
+function retryAdvice({ audit, items }: QueuedAudit): string {
+  if (items.some((item) => item.attempts >= LIMITS.syncAttempts))
+    return `Stopped after ${LIMITS.syncAttempts} attempts.`;
+  if (audit.status === 'synced') return 'The action can be corrected or discarded in its report.';
+  return audit.refused ? 'Your work is safe on this device.' : '';
+}
+
+export function nextStepOf(queued: QueuedAudit, wait: Wait): string {
+  switch (wait.reason) {
+    case 'unready':
+      return 'It is sent once you mark it ready.';
+    case 'needsRetry':
+      return retryAdvice(queued);
+    case 'offline':
+      return `${failureOf(queued) ? '' : 'Offline. '}It syncs when the connection returns.`;
+    case 'signIn':
+      return 'Waiting for you to sign in.';
+    case 'wifi':
+      return 'Waiting for Wi-Fi.';
+    case 'storage':
+      return 'Sync can’t save its progress. Free some space on this device, then tap Retry.';
+    case 'backoff':
+      return `Next try at ${localTime(wait.until)}.`;
+    case 'onScreen':
+      return queued.audit.status === 'ready'
+        ? 'It syncs when you leave this screen. Until then you can reopen it.'
+        : 'It isn’t tried again by itself while this screen is open.';
+  }
 }

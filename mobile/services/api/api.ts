@@ -49,7 +49,10 @@ export function createApi(device: Device, getToken: () => Promise<string>) {
     getLogo: () =>
       authorised({ method: 'GET', path: '/organisation/logo', replyBytes: DOWNLOAD_BYTES }, async (response) => {
         if (!response.headers.get('Content-Type')?.startsWith('image/')) throw new UnreachableError();
-        return new Uint8Array(await response.arrayBuffer());
+        const logo = new Uint8Array(await response.arrayBuffer());
+        // Android hands over a body that was cut off as if it were whole.
+        if (logo.length < Number(response.headers.get('Content-Length'))) throw new UnreachableError();
+        return logo;
       }),
 
     postPhoto({ id, auditId, caption }: PhotoFields, file: Blob, limits: Pick<Call, 'bytes' | 'signal'>) {

@@ -1,11 +1,11 @@
-import { isEditable, nextTryAfter } from '@site-audit/core';
+import { nextTryAfter } from '@site-audit/core';
 
 import type { Settings } from '../account/settings';
 import { isFailure } from '../api/apiError';
 import { recordSyncTime } from '../store/accounts';
 import type { ActionKey } from '../store/actions';
-import { listQueuedAudits } from '../store/auditQueries';
 import { skipWaits } from '../store/queue';
+import { listLockedQueued } from '../store/queuedAudits';
 import { prepareResend, prepareRetry } from '../store/syncOutcomes';
 import { LostRequests } from './lostRequests';
 import { RetryTimers } from './retryTimers';
@@ -83,13 +83,13 @@ export class SyncEngine {
   async syncNow(refresh: () => Promise<void>): Promise<void> {
     const { store } = this.parts;
     // The tap is for what is ready now. An audit marked ready during a long sync keeps its chance to be reopened.
-    const ready = (await store.read(listQueuedAudits)).filter((audit) => !isEditable(audit.status));
-    await this.sendNow(ready.map((audit) => audit.id));
+    await this.sendNow(await store.read(listLockedQueued));
     const { connection, signInNeeded } = this.state.getState();
     if (connection === 'offline' || signInNeeded || !this.unsubscribers) return;
     try {
       await refresh();
-      await store.write(recordSyncTime);
+      // With ready work left behind, "last sync just now" would say that it had arrived.
+      if ((await store.read(listLockedQueued)).length === 0) await store.write(recordSyncTime);
     } catch (error) {
       if (!isFailure(error, 'unauthorised')) throw error;
       this.promptSignIn();

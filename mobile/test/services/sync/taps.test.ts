@@ -1,4 +1,5 @@
-import { reopen, markReady } from '../../../services/editing/auditCommands';
+import { markReady, reopen } from '../../../services/editing/auditCommands';
+import { readAccountTimes } from '../../../services/store/accounts';
 import { fates, HOUR, MINUTE, signedIn } from '../support';
 
 describe('an audit whose Review is on screen', () => {
@@ -104,6 +105,20 @@ describe('Sync now', () => {
     void auditor.syncNow();
     await device.wait(50_000);
     expect(await auditor.queue()).toMatchObject([{ attempts: 1 }]);
+  });
+
+  it('counts as the last sync only if something arrived or nothing was ready', async () => {
+    const { device, auditor, network, workspace } = await signedIn();
+    const lastSyncAt = async () => (await workspace.store.read(readAccountTimes)).lastSyncAt;
+    await auditor.syncNow();
+    const first = device.clock.now().toISOString();
+    await device.wait(HOUR);
+    await auditor.readyAudit();
+    network.on('PUT /audits', fates.refused(500), 1);
+    await auditor.syncNow();
+    expect(await lastSyncAt()).toBe(first);
+    await auditor.syncNow();
+    expect(await lastSyncAt()).toBe(device.clock.now().toISOString());
   });
 
   it('leaves a refused audit for Retry', async () => {
