@@ -1,10 +1,11 @@
 import type { SyncItemKind } from '@site-audit/core';
 
 import type { Api } from '../api/api';
-import { isFailure } from '../api/apiError';
+import { ApiError, isFailure } from '../api/apiError';
 import type { FileStore } from '../ports';
 import { listActions } from '../store/actions';
 import { readAudit } from '../store/auditQueries';
+import { nameQueuedPhoto } from '../store/photoName';
 import { listPhotos } from '../store/photos';
 import { listQueue, type QueueItem } from '../store/queue';
 import type { Store } from '../store/store';
@@ -73,10 +74,16 @@ export class AuditSender {
       (await store.read((scope) => listPhotos(scope, this.auditId))).map((each) => [each.id, each]),
     );
     return this.sendAll(await this.queued('photo'), async (item) => {
+      const name = () => store.read((scope) => nameQueuedPhoto(scope, item));
       const photo = photos.get(item.refId);
       const file = photo && (await files.uploadable(photo.localUri));
-      if (!file) throw new MissingFileError(item);
-      const { remoteKey } = await api.postPhoto(photo, file, { bytes: photo.bytes * ITEMS_AT_ONCE, signal });
+      if (!file) throw new MissingFileError(await name());
+      const { remoteKey } = await api
+        .postPhoto(photo, file, { bytes: photo.bytes * ITEMS_AT_ONCE, signal })
+        .catch(async (error: unknown) => {
+          if (!isFailure(error, 'refused')) throw error;
+          throw new ApiError('refused', `The server refused ${await name()}. ${error.message}`);
+        });
       await store.write((scope) => outcomes.recordPhotoSent(scope, item, remoteKey));
     });
   }

@@ -1,14 +1,12 @@
 import { ApiError, isFailure } from '../api/apiError';
 import { AppError, describeError } from '../errors';
-import type { QueueItem } from '../store/queue';
 import type { Setback } from '../store/syncOutcomes';
 
 export const INTERRUPTED = 'Sending was interrupted.';
 
 export class MissingFileError extends AppError {
-  constructor({ label }: QueueItem) {
-    const name = label ? `the photo “${label}”` : 'a photo';
-    super(`The file of ${name} is missing from this device. Delete that photo in Review to send the rest.`);
+  constructor(photoName: string) {
+    super(`The file of ${photoName} is missing from this device. Delete that photo in Review to send the rest.`);
   }
 }
 

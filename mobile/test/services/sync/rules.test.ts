@@ -83,6 +83,17 @@ it('stops at a photo whose file is missing, and sends the rest once that photo i
   expect(await server.revisions(id)).toMatchObject([{ photos: [{ id: kept.id }] }]);
 });
 
+it('says which photo the server refused', async () => {
+  const { device, auditor, workspace } = await signedIn();
+  const id = await auditor.newReport();
+  for (const questionId of ['clear', 'lit', 'lit']) await auditor.addPhoto(id, questionId);
+  await auditor.readyAudit({ id });
+  const { localUri } = (await auditor.photos(id))[2];
+  device.disk.documents.set(localUri, device.disk.documents.get(localUri).subarray(0, 100));
+  await workspace.sync.run();
+  expect((await auditor.audit(id)).syncError).toMatch(/^The server refused photo 2 of “Are the signs lit\?”\. .*JPEG/);
+});
+
 it('stops uploading when Wi-Fi gives way to mobile data, and resumes on Wi-Fi at no cost', async () => {
   const { device, auditor, network, workspace } = await signedIn();
   await workspace.settings.change({ wifiOnlyPhotos: true });
