@@ -156,6 +156,7 @@ test('text that is not JSON is refused with its line and column', async () => {
   await expect(load('{\r\n  "users": [],\r\n}')).rejects.toThrow(/line 3, column 1: .*comma/);
   await expect(load('{\n  “users”: []\n}')).rejects.toThrow(/line 2, column 3: .*straight double quotes/);
   await expect(load('{ "users": [], "users": [] }')).rejects.toThrow(/column 16: the field "users" is given twice/);
+  await expect(load('['.repeat(100_000))).rejects.toThrow(/nested too deeply/);
   await expect(load('')).rejects.toThrow(/line 1, column 1/);
   await expect(load(Buffer.from('{"name":"Café"}', 'latin1'))).rejects.toThrow(/not UTF-8/);
 });

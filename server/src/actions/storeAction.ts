@@ -1,8 +1,7 @@
 import type { ActionSubmission } from '@site-audit/core';
 
-import { auditWriters } from '../audits/access';
+import { checkAccess } from '../audits/access';
 import type { ChecklistCache } from '../audits/checklistCache';
-import type { Database } from '../db/tables';
 import { refusals } from '../errors';
 import { canonicalId } from '../ids';
 import type { Services } from '../services';
@@ -11,12 +10,6 @@ import { queueEmail, requeueEmail } from '../store/outbox';
 import type { Caller } from '../store/sessions';
 import { findUser } from '../store/users';
 import { raisedIn } from './raisedIn';
-
-/** An audit that the server doesn't know belongs to nobody yet. */
-export async function checkAccess(db: Database, { orgId, userId }: Caller, auditId: string): Promise<void> {
-  const writers = await auditWriters(db, orgId, auditId);
-  if (writers && !writers.includes(userId)) throw refusals.notYours('action');
-}
 
 /** A new action and its outbox row commit together. A repeat may correct the action, and queues nothing more. */
 export async function storeAction(
@@ -30,7 +23,7 @@ export async function storeAction(
   const fields = { title, description, priority, dueDate, assigneeId, status, questionId: sent.questionId || null };
   const origin = { ...key, auditId: canonicalId(sent.auditId), authorId: caller.userId };
 
-  await checkAccess(db, caller, origin.auditId);
+  await checkAccess(db, caller, origin.auditId, 'action');
   const audit = await raisedIn(db, checklists, origin);
   if (!audit) throw refusals.auditNotStored();
   if (fields.questionId && !audit.checklist.byId.has(fields.questionId)) throw refusals.unknownQuestion();
@@ -42,7 +35,7 @@ export async function storeAction(
       return queueEmail(transaction, key, now());
     }
     const stored = await readAction(transaction, key);
-    await checkAccess(transaction, caller, stored.auditId);
+    await checkAccess(transaction, caller, stored.auditId, 'action');
     if (stored.auditId !== origin.auditId) throw refusals.idInUse('action');
     // An action has one e-mail, so a new assignee would be shown as told and never be.
     const isReassigned = stored.assigneeId !== assigneeId;

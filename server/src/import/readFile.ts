@@ -49,6 +49,10 @@ export async function readJsonFile(file: string): Promise<unknown> {
     throw new OperatorError(`${file} can’t be read: ${messageOf(error)}`);
   });
   const text = decode(file, bytes);
-  checkSyntax(file, text);
+  try {
+    checkSyntax(file, text);
+  } catch (error) {
+    throw error instanceof RangeError ? new OperatorError(`${file} is nested too deeply to be an import file.`) : error;
+  }
   return JSON.parse(text);
 }

@@ -1,6 +1,6 @@
 import type { PhotoFields } from '@site-audit/core';
 
-import { auditWriters } from '../audits/access';
+import { checkAccess } from '../audits/access';
 import type { PhotoRow } from '../db/tables';
 import { refusals } from '../errors';
 import { sha256 } from '../hash';
@@ -15,13 +15,13 @@ export const remoteKeyOf = ({ id }: Pick<PhotoRow, 'id'>) => `photos/${id}.jpg`;
 /** The file is durable before its row exists, so a row always has its file. The first upload of an id stands. */
 export async function receivePhoto(
   { db, photoFiles, now }: Services,
-  { orgId, userId }: Caller,
+  caller: Caller,
   fields: PhotoFields,
   bytes: Buffer,
 ): Promise<string> {
+  const { orgId, userId } = caller;
   const [id, auditId] = [canonicalId(fields.id), canonicalId(fields.auditId)];
-  const writers = (await auditWriters(db, orgId, auditId)) ?? [userId];
-  if (!writers.includes(userId)) throw refusals.notYours('audit');
+  const writers = await checkAccess(db, caller, auditId, 'audit');
   if (!(await isWholeJpeg(bytes))) throw refusals.notAJpeg();
 
   const digest = sha256(bytes);

@@ -1,6 +1,7 @@
 import { actionReplySchema, actionSubmissionSchema, storedActionSchema } from '@site-audit/core';
 
-import { checkAccess, storeAction } from '../actions/storeAction';
+import { storeAction } from '../actions/storeAction';
+import { checkAccess } from '../audits/access';
 import type { ChecklistCache } from '../audits/checklistCache';
 import type { ActionRow } from '../db/tables';
 import { refusals } from '../errors';
@@ -36,7 +37,7 @@ export function actionRoutes(api: Api, services: Services, checklists: Checklist
   api.get('/actions/:id', { schema: getSchema }, async ({ caller, params: { id } }) => {
     const action = await findAction(services.db, { orgId: caller.orgId, id: canonicalId(id) });
     if (!action) throw refusals.notFound('action');
-    await checkAccess(services.db, caller, action.auditId);
+    await checkAccess(services.db, caller, action.auditId, 'action');
     const { auditId, questionId, title, description, priority, dueDate, assigneeId, status, notifyState } = action;
     const fields = { auditId, questionId, title, description, priority, dueDate, assigneeId, status };
     return { id, ...fields, notifyState, ...failureOf(action) };
