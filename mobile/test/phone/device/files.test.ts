@@ -85,3 +85,18 @@ test("a stored photo uploads through the phone's FormData with its name and type
     echo.closeAllConnections();
   }
 });
+
+test('a logo that is cut off on its way is not taken for the whole', async () => {
+  const flaky = createServer((_request, response) => {
+    response.writeHead(200, { 'Content-Type': 'image/png', 'Content-Length': 100 });
+    response.write('half', () => response.socket.end());
+  });
+  await new Promise((resolve) => flaky.listen(0, '127.0.0.1', resolve));
+  try {
+    process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${flaky.address().port}`;
+    const api = jest.requireActual('@/services/api/api').createApi(await openDevice(), async () => 'token');
+    await expect(api.getLogo()).rejects.toThrow("Can't reach server");
+  } finally {
+    flaky.close();
+  }
+});

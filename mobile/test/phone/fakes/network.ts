@@ -1,6 +1,6 @@
 import { runInThisContext } from 'node:vm';
 
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 import { currentRun, listen, nativeCall, nativeCalls } from './appProcess';
 
 /** jest-expo has replaced the tests' own global. */
@@ -18,6 +18,15 @@ export function createNetInfo() {
     ...nativeCalls({ getCurrentState: networkState }),
     eventEmitter: { addListener: (_event, listener) => listen('network', () => listener(networkState())) },
   };
+}
+
+/** Android resolves with as much of a body as arrived. */
+async function readWhatArrives({ body }: Response) {
+  const chunks = [];
+  try {
+    for await (const chunk of body) chunks.push(chunk);
+  } catch {}
+  return new Uint8Array(Buffer.concat(chunks)).buffer;
 }
 
 /** The `fetch` and `FormData` of a phone: Expo's own multipart encoding and errors, sent by Node to loopback only. */
@@ -42,9 +51,10 @@ export function installFetch() {
     const request = new AbortController();
     for (const each of [run, signal]) each?.addEventListener('abort', () => request.abort());
     if (signal?.aborted) request.abort();
-    return nodeFetch(url, { ...init, headers, body, signal: request.signal }).catch((error) => {
+    const reply = await nodeFetch(url, { ...init, headers, body, signal: request.signal }).catch((error) => {
       throw new FetchError(error.message);
     });
+    return platform === 'android' ? Object.assign(reply, { arrayBuffer: () => readWhatArrives(reply) }) : reply;
   }
 
   globalThis.fetch = (url, init = {}) => nativeCall(send)(url, init, currentRun());
