@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { preferences } from './preferences';
 
-export type CameraPermission = 'granted' | 'undetermined' | 'denied';
+type CameraPermission = 'granted' | 'undetermined' | 'denied';
 
 const LAST_ANSWER = 'cameraPermission.lastAnswer';
 

@@ -2,7 +2,7 @@ import type { FileStore } from '../ports';
 import { listPhotoFiles, type PhotoFiles } from '../store/photos';
 import type { Store } from '../store/store';
 
-export function accountFolder({ account }: Store): string {
+function accountFolder({ account }: Store): string {
   return `accounts/${account}`;
 }
 

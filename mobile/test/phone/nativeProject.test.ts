@@ -32,6 +32,14 @@ if (platform === 'ios') {
     });
   });
 
+  test('iOS has the scene life cycle, without which a build from Xcode 27 crashes at launch', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toEqual({
+      UIWindowSceneSessionRoleApplication: [
+        expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+      ],
+    });
+  });
+
   test('iOS allows background sync and landscape iPads, and plain HTTP only locally', () => {
     expect(infoPlist.UIBackgroundModes).toContain('processing');
     expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toContain('UIInterfaceOrientationLandscapeLeft');
@@ -72,7 +80,7 @@ test("the app has the package's version", () => {
 });
 
 test.each([
-  ['expo-modules-core', '57.0.20', 'Android frees objects in the middle of a call'],
+  ['expo-modules-core', '57.0.25', 'it frees objects mid-call, or crashes under Xcode 27 or in a minified task'],
   ['expo-sqlite', '57.0.5', 'one lock error breaks later commits'],
   ['expo-task-manager', '57.0.23', "Android's background timers hang"],
   ['expo-image-manipulator', '57.0.21', 'HDR HEIC photos fail'],
