@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToast } from '@/components/context/ToastContext';
 import { useCommand } from '@/components/context/useCommand';
-import { PickerList } from '@/components/ui/PickerSheet';
+import { PickerList } from '@/components/ui/PickerList';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingState } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';

@@ -3,7 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { PickerSheet, type PickerItem } from '@/components/ui/PickerSheet';
+import type { PickerItem } from '@/components/ui/PickerList';
+import { PickerSheet } from '@/components/ui/PickerSheet';
 import type { AuditEditor } from '@/services/editing/auditEditor';
 
 import { useQuestionnaire } from './QuestionnaireContext';
