@@ -54,8 +54,10 @@ function answerEntry(report: Report, { item, text, score, attachments }: Outline
 export function answerSection(report: Report, { title, tally, answers }: OutlinedSection): Markup {
   const isScored = report.organisation.pdfStyle.showScores && tally.maxScore > 0;
   return markup`
+<section style="--rows:${answers.length}">
 <h2 dir="auto"><span>${title}</span>${isScored && markup`<span dir="ltr">${formatScore(tally)}</span>`}</h2>
-${answers.map((answer) => answerEntry(report, answer))}`;
+${answers.map((answer) => answerEntry(report, answer))}
+</section>`;
 }
 
 /** Photos that belong to no visible answer. They are sent with the audit, so its record shows them too. */

@@ -100,6 +100,8 @@ footer { margin-top: 1.6rem; padding-top: 0.6rem; border-top: 2px solid ${brand}
 @media screen {
   html { font-size: 14px; background: ${colours.pressed}; }
   body { max-width: 210mm; min-height: 100vh; margin: 0 auto; padding: 14mm; background: ${colours.surface}; }
+  /* Laid out only as it comes into view, which spares a long report's preview most of its wait. */
+  section { content-visibility: auto; contain-intrinsic-height: auto calc(var(--rows) * 3rem + 4rem); }
 }
 @media screen and (max-width: 600px) {
   body { padding: 16px; }
