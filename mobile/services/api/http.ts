@@ -34,6 +34,10 @@ async function failureOf(response: Response): Promise<ApiError> {
   // 511 is how a Wi-Fi sign-in page is meant to answer.
   if (status === 511) return new UnreachableError();
   if (status >= 500) return new ApiError('transient', `The server had a problem (${status}).`);
+  // A proxy's own limit, in its own HTML. No Wi-Fi sign-in page answers so.
+  if (status === 413 && !response.headers.get('Content-Type')?.includes('json')) {
+    return new ApiError('refused', 'It is larger than the server accepts. Tell your administrator.');
+  }
   const { reason, missingPhotoIds } = await readJson(response, errorReplySchema);
   if (status === 401) return new ApiError('unauthorised', reason);
   return new ApiError(isTransientStatus(status) ? 'transient' : 'refused', reason, missingPhotoIds);
