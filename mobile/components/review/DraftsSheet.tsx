@@ -30,21 +30,14 @@ export function DraftsSheet({ drafts, onGoOn, onClose }: DraftsSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label="Cancel" onPress={onClose} className="shrink grow" />
-          <Button label="Mark ready anyway" onPress={onGoOn} className="shrink grow" />
+          <Button variant="secondary" label="Mark ready anyway" onPress={onGoOn} className="shrink grow" />
+          <Button label="Finish action" onPress={() => drafts[0] && finish(drafts[0])} className="shrink grow" />
         </>
       }
     >
-      <Text tone="muted">
-        What has not been saved is not sent, and nobody is e-mailed about it. Tap one to finish it.
-      </Text>
+      <Text tone="muted">What has not been saved is not sent, and nobody is e-mailed about it.</Text>
       {drafts.map((draft) => (
-        <Card
-          key={draft.id}
-          aria-label={`Go to action: ${draftTitle(draft)}`}
-          onPress={() => finish(draft)}
-          className="flex-row flex-wrap items-center gap-2"
-        >
+        <Card key={draft.id} onPress={() => finish(draft)} className="flex-row flex-wrap items-center gap-2">
           <Badge tone="warning" label={draft.isEdit ? UNSAVED_CHANGES : 'Draft'} />
           <Text variant="label" className="shrink grow basis-24">
             {draftTitle(draft)}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { isEditable } from '@site-audit/core';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Content } from '@/components/ui/Screen';
@@ -9,8 +9,9 @@ import { outlineAudit, type OutlinedSection } from '@/services/report/outline';
 import type { AuditAttachments } from '@/services/store/attachments';
 import type { LocalAudit } from '@/services/store/auditQueries';
 
+import { ReviewFilters } from './ReviewFilters';
 import { ReviewRowView } from './ReviewRowView';
-import { reviewRows, sectionKey, type ReviewRow } from './reviewRows';
+import { FILTERS, reviewRows, sectionKey, type ReviewFilter, type ReviewRow } from './reviewRows';
 import { ReviewSummary } from './ReviewSummary';
 
 const FOOT = { paddingBottom: 24 };
@@ -26,7 +27,10 @@ export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
   const list = useRef<FlashListRef<ReviewRow>>(null);
   // The state is new after each edit, and so renews what is read from the sheet.
   const state = useStore(editor.state);
-  const rows = reviewRows(outlineAudit(editor.sheet, state, attachments));
+  const [chosen, choose] = useState<ReviewFilter>('all');
+  // The last photo or action may be deleted from under its filter.
+  const filter = FILTERS[chosen](attachments) ? chosen : 'all';
+  const rows = reviewRows(outlineAudit(editor.sheet, state, attachments), filter);
   const { id: auditId, status } = audit;
 
   // What Mark ready leads to is said at the top, and the auditor has often read down to the end.
@@ -52,7 +56,12 @@ export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
           <ReviewRowView row={item} auditId={auditId} status={status} onShowSection={showSection} />
         </Content>
       )}
-      ListHeaderComponent={<ReviewSummary audit={audit} tally={state.tally} attachments={attachments} />}
+      ListHeaderComponent={
+        <>
+          <ReviewSummary audit={audit} tally={state.tally} attachments={attachments} />
+          <ReviewFilters attachments={attachments} filter={filter} onChoose={choose} />
+        </>
+      }
       contentContainerStyle={FOOT}
       maintainVisibleContentPosition={STAY_PUT}
     />

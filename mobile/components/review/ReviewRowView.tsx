@@ -39,7 +39,8 @@ export function ReviewRowView({ row, onShowSection, ...audit }: ReviewRowViewPro
   return (
     <View
       testID={row.key}
-      className={`overflow-hidden border-x border-b border-line bg-surface ${row.first ? 'rounded-t-2xl border-t' : ''} ${row.last ? 'rounded-b-2xl' : ''}`}
+      // Neighbours both draw the line between them, since the list may let one cover the other's last pixel.
+      className={`-mt-px overflow-hidden border border-line bg-surface ${row.first ? 'rounded-t-2xl' : ''} ${row.last ? 'rounded-b-2xl' : ''}`}
     >
       {row.kind === 'sectionScore' && <SectionScore section={row.section} onPress={() => onShowSection(row.section)} />}
       {row.kind === 'answer' && (

@@ -42,7 +42,8 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
     `${formatCount(tally.answered)} of ${formatCount(tally.visible)} answered`,
     countOf(attachments.photos.length, 'photo'),
     countOf(attachments.actions.length, 'action'),
-  ];
+    attachments.drafts.length > 0 && countOf(attachments.drafts.length, 'draft'),
+  ].filter(Boolean);
   return (
     <Content className="gap-3 pt-4">
       {saveState === 'failed' && <Banner tone="danger" title="Not saved" message={NOT_SAVED} />}

@@ -33,29 +33,39 @@ export const sectionKey = (section: OutlinedSection) => `section:${section.id}`;
 
 const HIDDEN_NOTE = 'Another answer hides these questions. Their photos and actions stay in the report unless deleted.';
 
+export type ReviewFilter = 'all' | 'photos' | 'actions';
+
+export const FILTERS: Record<ReviewFilter, (attachments: Attachments) => boolean> = {
+  all: () => true,
+  photos: ({ photos }) => photos.length > 0,
+  actions: ({ actions, drafts }) => actions.length + drafts.length > 0,
+};
+
 /** What stands apart comes before the answers, where it can't be overlooked at the end of hundreds. */
-export function reviewRows({ sections, hidden, unlinked }: Outline): ReviewRow[] {
+export function reviewRows({ sections, hidden, unlinked }: Outline, filter: ReviewFilter): ReviewRow[] {
+  const passes = ({ attachments }: { attachments: Attachments }) => FILTERS[filter](attachments);
+  const unlinkedEntry = { kind: 'apart', item: null, attachments: unlinked } as const;
   return [
     ...group(
       'scores',
       { title: 'Score by section' },
-      sections.map((section) => ({ kind: 'sectionScore', section })),
+      filter === 'all' ? sections.map((section) => ({ kind: 'sectionScore', section })) : [],
     ),
     ...group(
       'unlinked',
       { title: 'Not linked to a question' },
-      isEmpty(unlinked) ? [] : [{ kind: 'apart', item: null, attachments: unlinked }],
+      isEmpty(unlinked) ? [] : [unlinkedEntry].filter(passes),
     ),
     ...group(
       'hidden',
       { title: 'From hidden questions', note: HIDDEN_NOTE },
-      hidden.map((question) => ({ kind: 'apart', ...question })),
+      hidden.filter(passes).map((question) => ({ kind: 'apart', ...question })),
     ),
     ...sections.flatMap((section) =>
       group(
         sectionKey(section),
         { title: section.title },
-        section.answers.map((answer) => ({ kind: 'answer', answer })),
+        section.answers.filter(passes).map((answer) => ({ kind: 'answer', answer })),
       ),
     ),
   ];

@@ -65,14 +65,26 @@ test('a hidden question’s photo stands apart, and it and the audit can be dele
   expect(submissions()).toEqual([]);
 });
 
+test('a filter leaves only the answers with photos, until the last photo is deleted', async () => {
+  const { screen, press } = await reviewing({ prepare: (workspace) => addPhoto(workspace, 'c') });
+  expect(screen.queryByRole('button', { name: 'With actions' })).toBeNull();
+  await press('With photos');
+  expect(screen.getAllByTestId(/^(answer|sectionScore):/).map(({ props }) => props.testID)).toEqual(['answer:c']);
+  await press('Delete photo 1');
+  await press('Delete photo');
+  await screen.findByTestId('answer:a');
+  expect(screen.queryByRole('button', { name: 'With photos' })).toBeNull();
+});
+
 test('Mark ready points out a draft, and the auditor can go on without it', async () => {
   const { screen, workspace } = await reviewing();
   const { putDraft } = jest.requireActual('@/services/store/actionDrafts');
   const fields = { title: 'Fix', description: '', priority: 'low', dueDate: '', assigneeId: '', questionId: null };
   await workspace.store.write((scope) => putDraft(scope, { id: 'draft', auditId: AUDIT, fields }));
+  await screen.findByText(/0 actions · 1 draft/);
   await press('Mark ready');
   await screen.findByText('1 action is not finished');
-  expect(screen.getByRole('button', { name: 'Go to action: Fix' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Draft Fix' })).toBeOnTheScreen();
   await press('Mark ready anyway');
   await screen.findByRole('button', { name: 'Reopen' });
   expect(screen.getByText('A draft is not sent, and nobody is e-mailed.')).toBeOnTheScreen();
