@@ -31,7 +31,7 @@ export const userSchema = object({
   role: string().oneOf(USER_ROLES).required(),
 }) satisfies ObjectSchema<User>;
 
-export const pdfStyleSchema = object({
+const pdfStyleSchema = object({
   logoUrl: string().nullable(),
   primaryColor: colourField().required(),
   headerText: string().defined(),

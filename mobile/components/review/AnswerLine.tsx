@@ -1,9 +1,9 @@
 import { formatPoints, isEditable, type AuditStatus, type ChecklistItem } from '@site-audit/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Box, Touchable } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { scoreTone } from '@/config/scoreTone';
@@ -12,17 +12,17 @@ import type { OutlinedAnswer } from '@/services/report/outline';
 
 export function QuestionLine({ item, children }: { item: ChecklistItem; children?: ReactNode }) {
   return (
-    <View className="shrink grow flex-row items-start gap-[10px] px-[16px] py-3">
+    <Box className="shrink grow flex-row items-start gap-[10px] px-[16px] py-3">
       <Text variant="label" weight="semibold" tone="primary" className="min-w-5">
         {item.number}
       </Text>
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <Text variant="small" tone="muted">
           {item.question.label}
         </Text>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -37,25 +37,25 @@ export function AnswerLine({ answer: { item, text, score }, auditId, status }: A
   const navigation = useAppNavigation();
   const line = (
     <QuestionLine item={item}>
-      <View className="flex-row items-start gap-2">
+      <Box className="flex-row items-start gap-2">
         <Text weight={text ? 'medium' : 'regular'} tone={text ? 'default' : 'faint'} className="flex-1">
           {text || 'Not answered'}
         </Text>
         {score && <Badge label={formatPoints(score)} tone={scoreTone(score)} />}
-      </View>
+      </Box>
     </QuestionLine>
   );
   if (!isEditable(status)) return line;
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => navigation.popTo('Questionnaire', { auditId, questionId: item.question.id })}
       className="flex-row items-center active:bg-tint"
     >
       {line}
-      <View className="-ml-[8px] pr-[8px]">
+      <Box className="-ml-[8px] pr-[8px]">
         <Icon icon={ChevronRight} tone="faint" />
-      </View>
-    </Pressable>
+      </Box>
+    </Touchable>
   );
 }

@@ -1,28 +1,29 @@
 import {
   countOf,
   formatCount,
-  formatDay,
   formatScore,
   isEditable,
+  localDay,
   SUBJECT_TYPE_LABELS,
   type Tally,
 } from '@site-audit/core';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
-import { View } from 'react-native';
 
+import { DueBadge } from '@/components/audits/DueBadge';
 import { StatusBadge } from '@/components/audits/StatusBadge';
 import { AuditSyncNotice } from '@/components/sync/AuditSyncNotice';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Content } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSaveState } from '@/hooks/useSaveState';
+import { useWorkspace } from '@/hooks/useSession';
 import type { Attachments } from '@/services/store/attachments';
 import type { LocalAudit } from '@/services/store/auditQueries';
 
@@ -36,6 +37,7 @@ interface ReviewSummaryProps {
 
 export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps) {
   const navigation = useAppNavigation();
+  const { clock } = useWorkspace().device;
   const saveState = useSaveState(audit.id);
   const kind = [SUBJECT_TYPE_LABELS[audit.subjectType], audit.subjectReference].filter(Boolean).join(' · ');
   const counts = [
@@ -49,15 +51,15 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
       {saveState === 'failed' && <Banner tone="danger" title="Not saved" message={NOT_SAVED} />}
       <AuditSyncNotice audit={audit} />
       <Card className="gap-3">
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <StatusBadge status={audit.status} />
           {audit.status === 'synced' && <Badge label="Read-only" icon={Lock} />}
           {audit.origin === 'withdrawn' && <Badge label="No longer assigned" tone="warning" />}
-          {audit.dueDate && (
-            <Badge label={`Due ${formatDay(audit.dueDate, 'short')}`} icon={Calendar} className="ml-auto" />
-          )}
-        </View>
-        <View className="gap-0.5">
+          <Box className="ml-auto max-w-full">
+            <DueBadge audit={audit} today={localDay(clock.now())} />
+          </Box>
+        </Box>
+        <Box className="gap-0.5">
           <Text variant="title" heading={2}>
             {audit.subjectName}
           </Text>
@@ -65,21 +67,21 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
             {kind}
           </Text>
           <Text variant="small" tone="muted">{`${audit.templateName} · v${audit.templateVersion}`}</Text>
-        </View>
-        <View className="gap-2 rounded-xl bg-tint p-3">
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        </Box>
+        <Box className="gap-2 rounded-xl bg-tint p-3">
+          <Box className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <Text variant="label" tone="muted">
               Score
             </Text>
             <Text variant="display" tone="primary" testID="score" className="shrink">
               {formatScore(tally)}
             </Text>
-          </View>
+          </Box>
           {tally.maxScore > 0 && <ProgressBar label="Score" value={tally.score} max={tally.maxScore} />}
           <Text variant="small" tone="muted">
             {counts.join(' · ')}
           </Text>
-        </View>
+        </Box>
         {isEditable(audit.status) && (
           <Button
             compact

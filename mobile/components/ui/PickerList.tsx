@@ -3,11 +3,10 @@ import { foldForSearch, searchMatcher } from '@site-audit/core';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
 
+import { Box, Touchable } from './elements';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
-import { pressOnSpace } from './pressOnSpace';
 import { SearchField } from './SearchField';
 import { SectionHeading } from './SectionHeading';
 import { Text } from './Text';
@@ -81,7 +80,7 @@ export function PickerList({
       {rows.length === 0 ? (
         <EmptyState icon={SearchX} title="No matches" message="Check the spelling, or try fewer words." />
       ) : (
-        <View role={tickedKeys ? 'group' : 'radiogroup'} aria-label={title} className="flex-1">
+        <Box role={tickedKeys ? 'group' : 'radiogroup'} aria-label={title} className="flex-1">
           <FlashList
             key={listKey}
             data={rows}
@@ -101,7 +100,7 @@ export function PickerList({
               )
             }
           />
-        </View>
+        </Box>
       )}
     </>
   );
@@ -114,14 +113,13 @@ function Option({
   onSelect,
 }: { item: PickerItem; role: 'radio' | 'checkbox'; checked: boolean } & Pick<PickerListProps, 'onSelect'>) {
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-checked={checked}
       onPress={() => onSelect(item.key)}
       className={`min-h-14 flex-row items-center gap-3 border-b border-line px-[20px] py-2.5 active:bg-pressed ${checked ? 'bg-tint' : ''}`}
-      {...pressOnSpace}
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight={checked ? 'semibold' : 'medium'} tone={checked ? 'primary' : 'default'}>
           {item.label}
         </Text>
@@ -130,8 +128,8 @@ function Option({
             {item.detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {checked && <Icon icon={Check} tone="primary" size={20} />}
-    </Pressable>
+    </Touchable>
   );
 }

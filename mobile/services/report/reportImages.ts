@@ -6,7 +6,7 @@ import type { LocalPhoto } from '../store/photos';
 export type ReportImage = { base64: string } | { absent: 'missing' | 'leftOut' };
 
 /** In base64 characters. The whole document crosses to the system's web view as one string. */
-export const IMAGE_BUDGET = 12_000_000;
+const IMAGE_BUDGET = 12_000_000;
 
 const THUMBNAIL_EDGE = 600;
 /** Anything smaller would show nothing worth printing. */

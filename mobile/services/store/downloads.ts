@@ -4,7 +4,7 @@ import { sql } from './sql';
 import type { Scope } from './store';
 
 /** What the server last sent. Each is replaced whole and read whole, so each is one row. */
-export interface Downloads {
+interface Downloads {
   audits: Audit[];
   subjects: Subject[];
   users: User[];
@@ -15,7 +15,7 @@ export interface Downloads {
   templates: null;
 }
 
-export type DownloadName = keyof Downloads;
+type DownloadName = keyof Downloads;
 
 export async function readDownload<Name extends DownloadName>(
   { first, account }: Scope,

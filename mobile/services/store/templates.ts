@@ -33,7 +33,12 @@ function inspect(template: ListedTemplate): Pick<TemplateChoice, 'questionCount'
     return { questionCount: checklist.items.length, problem: null };
   } catch (error) {
     if (!(error instanceof TemplateError || error instanceof ValidationError)) throw error;
-    return { questionCount: 0, problem: `This app can’t use its checklist. Tell your administrator: ${error.message}` };
+    // Only a question's type has a fixed list of values.
+    const advice =
+      error instanceof ValidationError && error.type === 'oneOf'
+        ? `It has a question of the type “${String(error.value)}”. Update the app, or tell your administrator.`
+        : `Tell your administrator: ${error.message}`;
+    return { questionCount: 0, problem: `This app can’t use its checklist. ${advice}` };
   }
 }
 

@@ -68,7 +68,9 @@ test('a checklist with an unknown question type stops only its own audits', asyn
     return new Response(text.replaceAll('"textarea"', '"signature"'));
   });
   await workspace.refresh();
-  expect((await auditor.audit(ASSIGNED_ID)).problem).toMatch(/can’t use its checklist.*type/);
+  expect((await auditor.audit(ASSIGNED_ID)).problem).toMatch(
+    /can’t use its checklist.*type “signature”. Update the app/,
+  );
   expect(await auditor.answer(other, { clear: 'yes' })).toBe(true);
 });
 
