@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 
 import { useToast } from '@/components/context/ToastContext';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -17,9 +17,11 @@ export function ShareBar({ report }: { report: PdfRequest }) {
   const [sharing, setSharing] = useState(false);
   const share = async () => {
     setSharing(true);
-    // Phones measure before they return. A browser does so later, and has no use for an anchor.
     const request = { ...report };
-    button.current?.measureInWindow((x, y, width, height) => (request.anchor = { x, y, width, height }));
+    // An iPad points its share sheet at the button. The measure is taken before the call returns.
+    if (Platform.OS === 'ios') {
+      button.current?.measureInWindow((x, y, width, height) => (request.anchor = { x, y, width, height }));
+    }
     await sharePdf(request).catch(() => toast({ tone: 'danger', message: FAILED }));
     setSharing(false);
   };
