@@ -1,12 +1,10 @@
 import { array, boolean, mixed, number, object, string, type InferType } from 'yup';
 
 import { LIMITS } from '../limits';
-import type { Answer, Photo } from '../records';
-import { counterField, idField, instantField, recordListField, textField, uuidField } from './fields';
+import { answerValueField, counterField, idField, instantField, textField, uuidField } from './fields';
 import { actionSchema, auditSchema, organisationSchema, subjectSchema, templateSchema, userSchema } from './records';
-import { ANSWER_VALUE, ID, INSTANT, orAbsent, textUpTo, UUID } from './rules';
 
-// Validate these with `strict: true`: yup otherwise casts, and would take 5 for "5".
+// Validate these with `checkStrictly`: yup otherwise casts, and would take 5 for "5".
 
 export const errorReplySchema = object({
   code: string().required(),
@@ -50,8 +48,20 @@ export const photoFieldsSchema = object({
 
 export const photoReplySchema = object({ remoteKey: string().required() });
 
-type SubmittedAnswer = Omit<Answer, 'auditId'>;
-type SubmittedPhoto = Pick<Photo, 'id' | 'questionId' | 'caption' | 'takenAt'> & { remoteKey: string };
+const submittedAnswerSchema = object({
+  id: uuidField().required(),
+  questionId: idField().required(),
+  value: answerValueField().nullable().defined(),
+  updatedAt: instantField().required(),
+});
+
+const submittedPhotoSchema = object({
+  id: uuidField().required(),
+  questionId: idField().min(1).nullable(),
+  remoteKey: idField().required(),
+  caption: textField(LIMITS.captionLength).defined(),
+  takenAt: instantField().required(),
+});
 
 export const auditSubmissionSchema = object({
   templateId: idField().required(),
@@ -60,14 +70,10 @@ export const auditSubmissionSchema = object({
   updatedAt: instantField().required(),
   sequence: counterField().nullable(),
   copyOf: uuidField().nullable(),
-  answers: recordListField<SubmittedAnswer>(
-    { id: UUID, questionId: ID, value: ANSWER_VALUE, updatedAt: INSTANT },
-    LIMITS.questionsPerTemplate,
-  ).required(),
-  photos: recordListField<SubmittedPhoto>(
-    { id: UUID, questionId: orAbsent(ID), remoteKey: ID, caption: textUpTo(LIMITS.captionLength), takenAt: INSTANT },
-    LIMITS.questionsPerTemplate * LIMITS.photosPerQuestion,
-  ).required(),
+  answers: array(submittedAnswerSchema.required()).max(LIMITS.questionsPerTemplate).required(),
+  photos: array(submittedPhotoSchema.required())
+    .max(LIMITS.questionsPerTemplate * LIMITS.photosPerQuestion)
+    .required(),
 });
 
 export const auditReplySchema = object({

@@ -1,49 +1,42 @@
-import { array, number, string, type AnyObject } from 'yup';
+import { mixed, number, string } from 'yup';
 
+import { HEX_COLOUR } from '../colour';
+import { isDay, isInstant } from '../dates';
 import { LIMITS } from '../limits';
+import type { AnswerValue } from '../records';
 import { toPoints, toUnits } from '../scoring';
-import { COLOUR, DAY, INSTANT, textUpTo, UUID, type Rule } from './rules';
+import { fitsLength, formatCount } from '../text';
 
 // Each field lets an absent value pass, so that a schema adds `.required()` or `.nullable()` as it needs.
 
-const stringThat = ({ demand, holds, jsonSchema }: Rule<string>) =>
+const isText = (value: unknown) => typeof value === 'string';
+
+/** `jsonSchema` is how the OpenAPI document shows the demand. */
+const textThat = (demand: string, holds: (text: string) => boolean, jsonSchema?: object) =>
   string()
-    .test('rule', `\${path} must be ${demand}`, (text) => typeof text !== 'string' || holds(text))
+    .test('rule', `\${path} must be ${demand}`, (text) => !isText(text) || holds(text))
     .meta({ jsonSchema });
 
-export const textField = (limit: number) => stringThat(textUpTo(limit));
-export const idField = () => string().max(LIMITS.idLength);
-export const uuidField = () => stringThat(UUID);
-export const dayField = () => stringThat(DAY);
-export const instantField = () => stringThat(INSTANT);
-export const colourField = () => stringThat(COLOUR);
+/** Any version and variant: yup's own `uuid()` refuses version 7. */
+const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
-/**
- * A list of flat records, checked in one plain loop. An `array(object())` spends tens of microseconds on each
- * record, which for an audit's answers is more than all the rest of storing it.
- */
-export function recordListField<Entry extends object>(
-  rules: { [Field in keyof Required<Entry>]: Rule<Entry[Field]> },
-  limit: number,
-) {
-  const fields: [string, Rule<unknown>][] = Object.entries(rules);
-  const items = {
-    type: 'object',
-    properties: Object.fromEntries(fields.map(([field, rule]) => [field, { type: rule.types, ...rule.jsonSchema }])),
-    required: fields.filter(([, rule]) => !rule.holds(undefined)).map(([field]) => field),
-  };
-  return array<AnyObject, Entry>()
-    .max(limit)
-    .test('records', (entries, { path, createError }) => {
-      for (const [index, entry] of (entries ?? []).entries()) {
-        const broken = fields.find(([field, rule]) => !rule.holds((entry as Record<string, unknown> | null)?.[field]));
-        if (!broken) continue;
-        return createError({ path: `${path}[${index}].${broken[0]}`, message: `\${path} must be ${broken[1].demand}` });
-      }
-      return true;
-    })
-    .meta({ jsonSchema: { items } });
-}
+export const textField = (limit: number) =>
+  textThat(`at most ${formatCount(limit)} characters`, (text) => fitsLength(text, limit), { maxLength: limit });
+export const idField = () => string().max(LIMITS.idLength);
+export const uuidField = () => textThat('a UUID', (text) => UUID.test(text), { format: 'uuid' });
+export const dayField = () => textThat('a real date, as YYYY-MM-DD', isDay, { format: 'date' });
+export const instantField = () => textThat('a time such as 2027-01-15T09:30:00Z', isInstant, { format: 'date-time' });
+export const colourField = () => textThat('a colour such as #0A6E4F', (text) => HEX_COLOUR.test(text));
+
+export const answerValueField = () =>
+  mixed<NonNullable<AnswerValue>>()
+    .test(
+      'rule',
+      '${path} must be text, a list of texts or null',
+      (value) =>
+        value === undefined || value === null || isText(value) || (Array.isArray(value) && value.every(isText)),
+    )
+    .meta({ jsonSchema: { type: ['string', 'array', 'null'], items: { type: 'string' } } });
 
 /** Fits a 32-bit column. */
 export const counterField = () => number().integer().min(0).max(2_147_483_647);
