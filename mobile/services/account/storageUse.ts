@@ -2,7 +2,7 @@ import { photoFolder } from '../photos/photoFiles';
 import { readDatabaseBytes } from '../store/accounts';
 import type { Workspace } from './workspace';
 
-export interface StorageUse {
+interface StorageUse {
   usedBytes: number;
   freeBytes: number | null;
 }

@@ -4,7 +4,7 @@ import { AppError } from '../errors';
  * `transient` may pass by itself and costs an attempt. `refused` is the server's definite no. `unauthorised` needs a
  * sign-in. `cancelled` was this device's own doing.
  */
-export type ApiFailure = 'transient' | 'refused' | 'unauthorised' | 'cancelled';
+type ApiFailure = 'transient' | 'refused' | 'unauthorised' | 'cancelled';
 
 export class ApiError extends AppError {
   override name = 'ApiError';

@@ -15,7 +15,7 @@ import { listTemplateChoices, readChecklist } from '../store/templates';
 import { carryAnswers } from './carryAnswers';
 import { readAnswerSheet } from './openAudits';
 
-export interface Copy {
+interface Copy {
   auditId: string;
   /** A sentence for each thing that didn't come across as it was. */
   leftBehind: string[];

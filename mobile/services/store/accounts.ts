@@ -4,7 +4,7 @@ import type { Queries } from './database';
 import { sql } from './sql';
 import type { Scope } from './store';
 
-export interface AccountTimes {
+interface AccountTimes {
   lastSyncAt: string | null;
   lastRefreshAt: string | null;
 }

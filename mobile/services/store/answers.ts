@@ -3,7 +3,7 @@ import { isEmptyEntry, type Answer, type Entry } from '@site-audit/core';
 import { sql } from './sql';
 import type { Scope } from './store';
 
-export type LocalAnswer = Omit<Answer, 'auditId'> & Entry;
+type LocalAnswer = Omit<Answer, 'auditId'> & Entry;
 
 export async function listAnswers({ all, account }: Scope, auditId: string): Promise<LocalAnswer[]> {
   const rows = await all<Omit<LocalAnswer, keyof Entry> & { entry: string }>(

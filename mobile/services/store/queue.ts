@@ -13,7 +13,7 @@ export interface QueueItem extends Required<SyncItem> {
   bytes: number;
 }
 
-export type ItemState = Pick<QueueItem, 'attempts' | 'needsRetry' | 'lastError' | 'nextTryAt'>;
+type ItemState = Pick<QueueItem, 'attempts' | 'needsRetry' | 'lastError' | 'nextTryAt'>;
 
 const freshState = ({ now }: Scope) =>
   sql`attempts = 0, needsRetry = 0, lastError = NULL, nextTryAt = ${now.toISOString()}`;

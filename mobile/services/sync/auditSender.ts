@@ -13,7 +13,7 @@ import { readSubmission } from '../store/submission';
 import * as outcomes from '../store/syncOutcomes';
 import { MissingFileError, setbackOf } from './setbacks';
 
-export interface Delivery {
+interface Delivery {
   store: Store;
   api: Api;
   files: FileStore;

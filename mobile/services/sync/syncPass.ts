@@ -25,7 +25,7 @@ export interface SyncParts {
   tokens: TokenVault;
 }
 
-export interface PassContext extends SyncParts {
+interface PassContext extends SyncParts {
   state: StoreApi<SyncState>;
   timers: RetryTimers;
   lostRequests: LostRequests;

@@ -2,7 +2,7 @@ import { TestAuditor } from './auditor';
 import { TestDevice } from './device';
 import { TestServer } from './server';
 
-export { ASSIGNED_ID, fireTemplate, organisationFile, PASSWORD } from '../../../../server/test/fixtures';
+export { ASSIGNED_ID, fireTemplate, organisationFile } from '../../../../server/test/fixtures';
 export { DAY, HOUR, MINUTE, settle } from './clock';
 export { fates } from './network';
 export { TestAuditor, TestDevice, TestServer };
