@@ -5,7 +5,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Workspace } from '../account/workspace';
 import type { ActionDraft } from '../store/actionDrafts';
 import type { ActionKey, LocalAction } from '../store/actions';
-import { saveAction, typeDraft, withdrawDraft } from './actionCommands';
+import { saveAction } from './actionCommands';
+import { typeDraft, withdrawDraft } from './actionDrafting';
 
 export interface ActionSource {
   key: ActionKey;

@@ -3,8 +3,8 @@ import { describeAnswer, isEditable, type ActionFields, type AnswerSheet } from 
 import type { Workspace } from '../account/workspace';
 import { AppError } from '../errors';
 import { findAction, type LocalAction } from '../store/actions';
-import { readCurrentDrafts } from './actionCommands';
 import { newActionFields } from './actionDefaults';
+import { readCurrentDrafts } from './actionDrafting';
 import { ActionEditor, type ActionSource } from './actionEditor';
 
 export interface ActionRequest {

@@ -1,7 +1,8 @@
 import { codePointLength } from '@site-audit/core';
 
-import { deleteAction, discardDraft } from '../../../services/editing/actionCommands';
+import { deleteAction } from '../../../services/editing/actionCommands';
 import { suggestTitle } from '../../../services/editing/actionDefaults';
+import { discardDraft } from '../../../services/editing/actionDrafting';
 import { readAssignees } from '../../../services/editing/assignees';
 import { markReady, reopen } from '../../../services/editing/auditCommands';
 import { openAction } from '../../../services/editing/openAction';

@@ -1,4 +1,4 @@
-import { typeDraft } from '../../../services/editing/actionCommands';
+import { typeDraft } from '../../../services/editing/actionDrafting';
 import { deleteAudit, markReady } from '../../../services/editing/auditCommands';
 import { copyToNewReport } from '../../../services/editing/copyReport';
 import { listDrafts } from '../../../services/store/actionDrafts';
