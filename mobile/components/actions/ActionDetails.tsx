@@ -16,6 +16,7 @@ import type { LocalAction } from '@/services/store/actions';
 import { EmailState } from './EmailState';
 import { IconLine } from './IconLine';
 import { PRIORITY_TONES } from './priority';
+import { Refusal } from './Refusal';
 import { useDeleteAction, useDiscardDraft, useOpenAction } from './useActionCommands';
 import { draftTitle, UNSAVED_CHANGES } from './wording';
 
@@ -33,11 +34,7 @@ export function ActionDetails({ action, status }: { action: LocalAction; status:
       </View>
       <Wording title={title} description={description} />
       <IconLine icon={User} text={action.assigneeName} />
-      {refused ? (
-        <Banner tone="danger" title="The server refused this action" message={action.syncError ?? ''} />
-      ) : (
-        <EmailState action={action} />
-      )}
+      {refused ? <Refusal action={action} /> : <EmailState action={action} />}
       {action.hasDraft && (
         <Banner
           tone="warning"

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useCommand } from '@/components/context/useCommand';
@@ -22,12 +21,10 @@ import { AssigneeField } from './AssigneeField';
 import { DueDateField } from './DueDateField';
 import { LinkedQuestion } from './LinkedQuestion';
 import { PriorityField } from './PriorityField';
+import { Refusal } from './Refusal';
 import { useDeleteAction, useDiscardDraft } from './useActionCommands';
 import { useErrorScroll } from './useErrorScroll';
 import { DescriptionField, TitleField } from './WordingFields';
-
-/** Complete or Mark ready lies under Save, so the form stays for long enough to catch a second tap. */
-const DOUBLE_TAP_MILLISECONDS = 300;
 
 export function ActionForm({ opened, assignees }: { opened: OpenAction; assignees: Assignees }) {
   const { key, saved, draft, editor, questions, subjectName } = opened;
@@ -37,22 +34,14 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
   const discardDraft = useDiscardDraft();
   const { form, changed } = useActionForm(opened, assignees.users);
   const { scroller, content, anchorOf, revealFirst } = useErrorScroll();
-  const [finished, setFinished] = useState(false);
   const refused = Boolean(saved?.refused);
 
-  useEffect(() => {
-    if (finished && navigation.isFocused()) navigation.goBack();
-  }, [finished, navigation]);
-
   const finishIf = async (succeeded: Promise<boolean>) => {
-    if (await succeeded) setFinished(true);
+    if ((await succeeded) && navigation.isFocused()) navigation.goBack();
   };
 
   const save = form.handleSubmit(
-    async () => {
-      const secondTapPassed = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MILLISECONDS));
-      await finishIf(run(() => Promise.all([editor.save(assignees.users), secondTapPassed])));
-    },
+    () => finishIf(run(() => editor.save(assignees.users))),
     (errors) => {
       signalError();
       Keyboard.dismiss();
@@ -84,9 +73,7 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
       <FormScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <View ref={content} collapsable={false}>
           <Content className="gap-3 py-4">
-            {refused && (
-              <Banner tone="danger" title="The server refused this action" message={saved?.syncError ?? ''} />
-            )}
+            {saved?.refused && <Refusal action={saved} />}
             {draft && changed && (
               <Banner
                 icon={Pencil}
@@ -101,15 +88,17 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
               <DescriptionField form={form} />
             </View>
             <PriorityField form={form} />
-            <View {...anchorOf('dueDate')}>
-              <DueDateField form={form} />
-            </View>
-            <View {...anchorOf('assigneeId')}>
-              <AssigneeField
-                form={form}
-                assignees={assignees}
-                mailedWhen={refused ? 'at the next sync' : 'when this report syncs'}
-              />
+            <View className="gap-3 md:flex-row md:gap-6">
+              <View className="md:flex-1" {...anchorOf('dueDate')}>
+                <DueDateField form={form} />
+              </View>
+              <View className="md:flex-1" {...anchorOf('assigneeId')}>
+                <AssigneeField
+                  form={form}
+                  assignees={assignees}
+                  mailedWhen={refused ? 'at the next sync' : 'when this report syncs'}
+                />
+              </View>
             </View>
             <View className="flex-row flex-wrap gap-2">
               {changed && (

@@ -15,18 +15,21 @@ import { draftTitle, UNSAVED_CHANGES } from './wording';
 export function ActionRow({ action, status }: { action: LocalAction; status: AuditStatus }) {
   const priority = PRIORITY_LABELS[action.priority];
   const due = formatDay(action.dueDate, 'short');
+  const plan = `${action.assigneeName} · due ${due}`;
   const note = action.hasDraft ? UNSAVED_CHANGES : undefined;
   return (
     <Row
       target={action}
       status={status}
-      label={[`Action: ${action.title}`, `${priority} priority`, `due ${due}`, note].filter(Boolean).join(', ')}
+      label={[`Action: ${action.title}`, `${priority} priority`, plan, note].filter(Boolean).join(', ')}
     >
       <Text variant="small" numberOfLines={2} className="w-full">
         {action.title}
       </Text>
       <Badge label={`${priority} priority`} tone={PRIORITY_TONES[action.priority]} />
-      <Text variant="small" tone="muted">{`Due ${due}`}</Text>
+      <Text variant="small" tone="muted" className="shrink">
+        {plan}
+      </Text>
       {note ? (
         <Text variant="caption" weight="semibold" tone="warning">
           {note}

@@ -33,20 +33,19 @@ export function AssigneeField({ form, assignees: { users, recentIds, suggested }
 
   return (
     <Field required label="Assignee" error={fieldState.error?.message}>
-      <View role="group" aria-label="Suggested people" className="flex-row flex-wrap gap-2">
-        {suggested.map(({ id, displayName }) => (
-          <Chip key={id} label={displayName} selected={id === field.value} onPress={() => choose(id)} />
-        ))}
-      </View>
       <SelectField
         hideLabel
         label="Assignee"
         icon={UserIcon}
         placeholder="Search everyone"
         value={chosen?.displayName}
-        className="mt-0.5"
         onPress={() => setPicking(true)}
       />
+      <View role="group" aria-label="Suggested people" className="mt-0.5 flex-row flex-wrap gap-2">
+        {suggested.map(({ id, displayName }) => (
+          <Chip key={id} label={displayName} selected={id === field.value} onPress={() => choose(id)} />
+        ))}
+      </View>
       {!fieldState.error && (
         <IconLine icon={Mail} text={`${chosen ? `${chosen.email} is` : 'They are'} e-mailed ${mailedWhen}.`} />
       )}

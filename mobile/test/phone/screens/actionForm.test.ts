@@ -43,7 +43,7 @@ test('errors buzz and stand by their fields, and a picked date survives a kill',
   app.fireEvent.press(save);
   await formClosed();
   await button('Action · 1');
-  await button(`Action: Move the pallets, Medium priority, due ${formatDay(localDay(due), 'short')}`);
+  await button(`Action: Move the pallets, Medium priority, Warehouse lead · due ${formatDay(localDay(due), 'short')}`);
 });
 
 test('a refused action is corrected from Review, and the correction survives a kill', async () => {
