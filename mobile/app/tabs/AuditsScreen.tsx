@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { AuditCard } from '@/components/audits/AuditCard';
 import { ListBanners } from '@/components/audits/ListBanners';
+import { ListShortcuts } from '@/components/audits/ListShortcuts';
 import { OfflineReadiness } from '@/components/audits/OfflineReadiness';
 import { useDeleteAudit } from '@/components/audits/useDeleteAudit';
 import { STATUS_LABELS } from '@/components/audits/wording';
@@ -96,6 +97,7 @@ export function AuditsScreen() {
               audits={audits?.filter((audit) => isEditable(audit.status) && !audit.problem).length ?? 0}
               onRefresh={refreshNow}
             />
+            {!query && <ListShortcuts audits={rows.filter((row) => 'id' in row)} onOpen={open} />}
           </Content>
         }
         ListEmptyComponent={nothingToList()}

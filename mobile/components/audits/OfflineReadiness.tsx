@@ -27,10 +27,10 @@ export function OfflineReadiness({ audits, onRefresh }: OfflineReadinessProps) {
   const { clock } = useWorkspace().device;
   const { data } = useStoreQuery(['readiness'], readReadiness);
   const summary = data?.lastRefreshAt
-    ? `Ready offline: ${countOf(audits, 'audit')}, ${countOf(data.checklists, 'checklist')}. Refreshed ${describeMoment(data.lastRefreshAt, clock.now())}.`
+    ? `Ready offline: ${countOf(audits, 'audit')}, ${countOf(data.checklists, 'checklist')}\nRefreshed ${describeMoment(data.lastRefreshAt, clock.now())}`
     : 'Nothing is downloaded for offline work yet.';
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-2 py-1">
       <Text variant="caption" tone="muted" className="flex-1" testID="offline-readiness">
         {data ? summary : ''}
       </Text>
