@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TemplateChoice } from '@/services/store/templates';
+
 export type TabRoutes = {
   Audits: undefined;
   Sync: undefined;
@@ -9,7 +11,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  NewReport: undefined;
+  /** With `template` it is the second step, a screen of its own so that every kind of Back leads to the first. */
+  NewReport: { template: TemplateChoice } | undefined;
   /** Without `questionId` it opens where the auditor left off. */
   Questionnaire: { auditId: string; questionId?: string };
   /** `actionId` names an action or a draft to go on with. Without it the action is new, and linked to `questionId`. */

@@ -1,10 +1,12 @@
+import { CommonActions } from '@react-navigation/native';
 import { countOf, SUBJECT_TYPE_LABELS } from '@site-audit/core';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToast } from '@/components/context/ToastContext';
 import { useCommand } from '@/components/context/useCommand';
+import { KeyboardFreeArea } from '@/components/ui/keyboard';
 import { PickerList } from '@/components/ui/PickerList';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingState } from '@/components/ui/Spinner';
@@ -66,25 +68,32 @@ function SubjectStep({ template, onCreated }: { template: TemplateChoice; onCrea
   );
 }
 
-export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>) {
+export function NewReportScreen({ navigation, route }: ScreenProps<'NewReport'>) {
   const { bottom } = useSafeAreaInsets();
-  const [template, setTemplate] = useState<TemplateChoice>();
-  const back = () => (template ? setTemplate(undefined) : navigation.goBack());
+  const template = route.params?.template;
+  const replaceSteps = (auditId: string) =>
+    navigation.dispatch((state) => {
+      const under = state.routes.filter(({ name }) => name !== 'NewReport');
+      const routes = [...under, { key: auditId, name: 'Questionnaire', params: { auditId } }];
+      return CommonActions.reset({ ...state, routes, index: under.length });
+    });
   return (
-    <Screen ground="surface" top={<TopBar title="New report" subtitle={template?.name} onBack={back} />}>
-      <View className="w-full max-w-content flex-1 self-center" style={{ paddingBottom: bottom }}>
-        <View className="px-[20px] pb-3 pt-4">
-          <Text variant="caption" tone="muted">{`Step ${template ? 2 : 1} of 2`}</Text>
-          <Text variant="title" heading={2}>
-            {template ? 'Pick a subject' : 'Pick a template'}
-          </Text>
+    <KeyboardFreeArea>
+      <Screen ground="surface" top={<TopBar title="New report" subtitle={template?.name} onBack={navigation.goBack} />}>
+        <View className="w-full max-w-content flex-1 self-center" style={{ paddingBottom: bottom }}>
+          <View className="px-[20px] pb-3 pt-4">
+            <Text variant="caption" tone="muted">{`Step ${template ? 2 : 1} of 2`}</Text>
+            <Text variant="title" heading={2}>
+              {template ? 'Pick a subject' : 'Pick a template'}
+            </Text>
+          </View>
+          {template ? (
+            <SubjectStep template={template} onCreated={replaceSteps} />
+          ) : (
+            <TemplateStep onChoose={(chosen) => navigation.push('NewReport', { template: chosen })} />
+          )}
         </View>
-        {template ? (
-          <SubjectStep template={template} onCreated={(auditId) => navigation.replace('Questionnaire', { auditId })} />
-        ) : (
-          <TemplateStep onChoose={setTemplate} />
-        )}
-      </View>
-    </Screen>
+      </Screen>
+    </KeyboardFreeArea>
   );
 }
