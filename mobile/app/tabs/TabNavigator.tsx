@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useSetbackToasts } from '@/components/photos/useSetbackToasts';
 import { TabBar } from '@/components/shell/TabBar';
+import { useScreenChangeShield } from '@/components/shell/useScreenChangeShield';
 import type { TabRoutes } from '@/hooks/routes';
 import { useCloseWarning } from '@/hooks/useCloseWarning';
 import { useInterruptedPick } from '@/hooks/useInterruptedPick';
@@ -17,6 +18,7 @@ export function TabNavigator() {
   useInterruptedPick();
   useSetbackToasts();
   useCloseWarning();
+  useScreenChangeShield();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Audits" component={AuditsScreen} />

@@ -1,4 +1,5 @@
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { OverlayHost } from '@/components/ui/Overlay';
@@ -71,7 +72,12 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
               </>
             }
           >
-            {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
+            {asked.message ? (
+              // Focusable, so that a keyboard can scroll a message that large text has made too long.
+              <View tabIndex={0}>
+                <Text tone="muted">{asked.message}</Text>
+              </View>
+            ) : null}
           </Sheet>
         )}
       </OverlayHost>

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { AboveKeyboard } from '@/components/ui/keyboard';
+import { raiseTapShield } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 import { TONE_CLASSES } from '@/components/ui/toneClasses';
 import { TONE_ICONS } from '@/components/ui/toneIcons';
@@ -22,6 +23,9 @@ export interface Toast {
 
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
+
+/** A phone announces a toast itself, and TalkBack would read a live region as well. */
+const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
 const ShowToast = createContext<((toast: Toast | null) => void) | null>(null);
 
@@ -42,22 +46,31 @@ export function ToastProvider({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const dismiss = () => {
+    raiseTapShield();
+    setToast(null);
+  };
+
   return (
     <ShowToast value={setToast}>
       {children}
-      <View aria-live="polite" pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-        <AboveKeyboard>{toast && <ToastCard {...toast} onDismiss={() => setToast(null)} />}</AboveKeyboard>
+      <View aria-live={LIVE} pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+        <AboveKeyboard>{toast && <ToastCard {...toast} onDismiss={dismiss} />}</AboveKeyboard>
       </View>
     </ShowToast>
   );
 }
 
 function ToastCard({ message, tone = 'info', action, onDismiss }: Toast & { onDismiss: () => void }) {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const clearance = useBarClearance();
   useAnnouncement(message);
   return (
-    <View pointerEvents="box-none" className="items-center px-[12px]" style={{ paddingBottom: bottom + clearance }}>
+    <View
+      pointerEvents="box-none"
+      className="items-center px-[12px]"
+      style={{ paddingBottom: bottom + clearance, marginLeft: left, marginRight: right }}
+    >
       <View
         role={tone === 'danger' ? 'alert' : 'status'}
         className={`w-full max-w-sheet flex-row items-center rounded-xl border-l-4 bg-surface py-1 pl-3 pr-1 ${TONE_CLASSES[tone].edge}`}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
 import { KeyboardProvider } from '@/components/ui/keyboard';
+import { TapShield } from '@/components/ui/TapShield';
 
 import { ConfirmProvider } from './ConfirmContext';
 import { ToastProvider } from './ToastContext';
@@ -9,9 +10,11 @@ import { ToastProvider } from './ToastContext';
 export function UiProvider({ children }: PropsWithChildren) {
   return (
     <KeyboardProvider>
-      <ToastProvider>
-        <ConfirmProvider>{children}</ConfirmProvider>
-      </ToastProvider>
+      <TapShield>
+        <ToastProvider>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </ToastProvider>
+      </TapShield>
     </KeyboardProvider>
   );
 }

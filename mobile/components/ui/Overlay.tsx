@@ -15,6 +15,7 @@ import {
 import { Keyboard } from 'react-native';
 
 import { AppLayer, DialogLayer, type DialogLayerProps } from './Layer';
+import { raiseTapShield } from './TapShield';
 
 type OverlayProps = Omit<DialogLayerProps, 'covered'>;
 type Overlays = ReadonlyMap<string, OverlayProps & { navigation: ContextType<typeof NavigationContext> }>;
@@ -41,6 +42,7 @@ function useCloseOnBrowserBack(overlays: Overlays): void {
 export function OverlayHost({ children }: PropsWithChildren) {
   const [overlays, setOverlays] = useState<Overlays>(new Map());
   useCloseOnBrowserBack(overlays);
+  useLayoutEffect(raiseTapShield, [overlays.size]);
   return (
     <SetOverlays value={setOverlays}>
       <AppLayer covered={overlays.size > 0}>{children}</AppLayer>
