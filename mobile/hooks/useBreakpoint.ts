@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { breakpoints } from '@/config/tokens';
 
-export function useBreakpoint(): { isTablet: boolean; isWide: boolean } {
+export function useBreakpoint(): { isTablet: boolean } {
   const { width } = useWindowDimensions();
-  return { isTablet: width >= breakpoints.tablet, isWide: width >= breakpoints.wide };
+  return { isTablet: width >= breakpoints.tablet };
 }

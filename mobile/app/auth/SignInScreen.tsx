@@ -30,6 +30,8 @@ export function SignInScreen() {
           </View>
         </View>
       </FormScrollView>
+      {/* The status bar's icons are white, and so is the form that reaches under them. */}
+      <View pointerEvents="none" className="absolute inset-x-0 top-0 bg-primary" style={{ height: top }} />
     </View>
   );
 }

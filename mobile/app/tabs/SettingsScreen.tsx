@@ -35,7 +35,11 @@ export function SettingsScreen() {
           <SectionHeading title="Account" />
           <Card flush>
             <SettingRow icon={UserIcon} label={user.displayName} detail={user.email} />
-            <SettingRow icon={Building} label={organisation?.name ?? ''} detail={`Organisation code ${orgCode}`} />
+            <SettingRow
+              icon={Building}
+              label={organisation?.name ?? ''}
+              detail={`Organisation code ${orgCode.toUpperCase()}`}
+            />
           </Card>
           <SectionHeading title="Photos" className="mt-2" />
           <Card flush>
