@@ -5,7 +5,6 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { SelectField } from '@/components/ui/SelectField';
 import type { ActionFormControl } from '@/hooks/useActionForm';
@@ -32,16 +31,17 @@ export function AssigneeField({ form, assignees: { users, recentIds, suggested }
   };
 
   return (
-    <Field required label="Assignee" error={fieldState.error?.message}>
+    <View className="gap-2">
       <SelectField
-        hideLabel
+        required
         label="Assignee"
         icon={UserIcon}
         placeholder="Search everyone"
         value={chosen?.displayName}
+        error={fieldState.error?.message}
         onPress={() => setPicking(true)}
       />
-      <View role="group" aria-label="Suggested people" className="mt-0.5 flex-row flex-wrap gap-2">
+      <View role="group" aria-label="Suggested people" className="flex-row flex-wrap gap-2">
         {suggested.map(({ id, displayName }) => (
           <Chip key={id} label={displayName} selected={id === field.value} onPress={() => choose(id)} />
         ))}
@@ -60,6 +60,6 @@ export function AssigneeField({ form, assignees: { users, recentIds, suggested }
         onSelect={choose}
         onClose={() => setPicking(false)}
       />
-    </Field>
+    </View>
   );
 }
