@@ -10,6 +10,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/keyboard';
 import { Content, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useActionForm } from '@/hooks/useActionForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -25,6 +26,18 @@ import { Refusal } from './Refusal';
 import { useDeleteAction, useDiscardDraft } from './useActionCommands';
 import { useErrorScroll } from './useErrorScroll';
 import { DescriptionField, TitleField } from './WordingFields';
+
+/** A bare "Saved" would suggest that the action is raised, and that Save can be skipped. */
+function DraftIndicator({ auditId }: { auditId: string }) {
+  return (
+    <>
+      <Text variant="caption" tone="inverse">
+        Draft
+      </Text>
+      <SaveIndicator auditId={auditId} />
+    </>
+  );
+}
 
 export function ActionForm({ opened, assignees }: { opened: OpenAction; assignees: Assignees }) {
   const { key, saved, draft, editor, questions, subjectName } = opened;
@@ -59,7 +72,7 @@ export function ActionForm({ opened, assignees }: { opened: OpenAction; assignee
             title={refused ? 'Correct action' : saved ? 'Edit action' : 'New action'}
             subtitle={subjectName}
             onBack={navigation.goBack}
-            right={changed && <SaveIndicator auditId={key.auditId} />}
+            right={changed && <DraftIndicator auditId={key.auditId} />}
           />
           <SaveFailure auditId={key.auditId} />
         </>

@@ -1,9 +1,9 @@
 import { formatDay, isEditable, PRIORITY_LABELS, type AuditStatus } from '@site-audit/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Touchable } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
 import type { ActionDraft } from '@/services/store/actionDrafts';
 import type { ActionKey, LocalAction } from '@/services/store/actions';
@@ -62,7 +62,7 @@ interface RowProps {
 function Row({ target, status, label, children }: RowProps) {
   const open = useOpenAction();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       testID={`action-${target.id}`}
@@ -71,6 +71,6 @@ function Row({ target, status, label, children }: RowProps) {
       className="min-h-11 flex-row flex-wrap items-center gap-x-2 gap-y-1 rounded-xl border border-line bg-page px-3 py-2 active:bg-pressed"
     >
       {children}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -17,6 +17,7 @@ export function TitleField({ form, suggested }: { form: ActionFormControl; sugge
   return (
     <TextField
       required
+      wraps
       label="Title"
       placeholder="What needs doing?"
       limit={LIMITS.actionTitleLength}
