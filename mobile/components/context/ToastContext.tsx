@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,7 @@ import { raiseTapShield } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 import { TONE_CLASSES } from '@/components/ui/toneClasses';
 import { TONE_ICONS } from '@/components/ui/toneIcons';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { LIVE_ON_WEB, useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useBarClearance } from '@/components/ui/useBarClearance';
 import { shadows, type Tone } from '@/config/tokens';
 
@@ -23,9 +23,6 @@ export interface Toast {
 
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
-
-/** A phone announces a toast itself, and TalkBack would read a live region as well. */
-const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
 const ShowToast = createContext<((toast: Toast | null) => void) | null>(null);
 
@@ -54,7 +51,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ShowToast value={setToast}>
       {children}
-      <View aria-live={LIVE} pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+      <View aria-live={LIVE_ON_WEB} pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
         <AboveKeyboard>{toast && <ToastCard {...toast} onDismiss={dismiss} />}</AboveKeyboard>
       </View>
     </ShowToast>

@@ -4,10 +4,10 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { useId } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Touchable } from '@/components/ui/elements';
 import { Icon, type Glyph } from '@/components/ui/Icon';
-import { pressOnSpace } from '@/components/ui/pressOnSpace';
 import { Text } from '@/components/ui/Text';
 import { useReportedBarHeight } from '@/components/ui/useBarClearance';
 import type { TabRoutes } from '@/hooks/routes';
@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const badged = name === 'Sync' && pending > 0;
           return (
             <View key={name} className="grow basis-0">
-              <Pressable
+              <Touchable
                 role="tab"
                 aria-label={name}
                 aria-selected={selected}
@@ -45,7 +45,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 {...(badged && { accessibilityHint: pendingInWords, 'aria-describedby': badgeId })}
                 onPress={() => navigation.navigate(name)}
                 className="min-h-[56px] grow items-center gap-0.5 pb-[6px] pt-[8px] active:bg-pressed"
-                {...pressOnSpace}
               >
                 <View className={`rounded-full px-[16px] py-1 ${selected ? 'bg-tint' : 'bg-transparent'}`}>
                   <Icon icon={icon} size={22} tone={selected ? 'primary' : 'muted'} />
@@ -53,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 <Text variant="caption" weight={selected ? 'semibold' : 'medium'} tone={selected ? 'primary' : 'muted'}>
                   {name}
                 </Text>
-              </Pressable>
+              </Touchable>
               {badged && (
                 <View
                   id={badgeId}
