@@ -55,7 +55,11 @@ test('the second half of a double tap presses nothing on the next screen or shee
   await expect(page.getByRole('heading', { name: 'In progress · 2' })).toBeVisible();
 });
 
-test('work in hand and a failed sync are in sight at the top of a long list', async ({ page, start, tabs }) => {
+test('the audit last worked on, and how its sync went, are in sight at the top of a long list', async ({
+  page,
+  start,
+  tabs,
+}) => {
   const [questions, review] = [new Questionnaire(page), new ReviewPage(page)];
   const server = await start(organisationWith(WALK, { audits: 6 }));
   await tabs.openAudit(auditId(6));
@@ -74,4 +78,10 @@ test('work in hand and a failed sync are in sight at the top of a long list', as
   await expect(tabs.button('Continue')).toHaveCount(0);
   await tabs.button('See why').tap();
   await expect(tabs.queued(auditId(6))).toContainText('The server had a problem (500).');
+
+  await server.setFault({ fault: null });
+  await tabs.button('Retry').tap();
+  await tabs.tab('Audits').tap();
+  await expect(page.getByTestId('latest-audit')).toContainText(/North warehouse.*Synced/);
+  await expect(tabs.button('See why')).toHaveCount(0);
 });

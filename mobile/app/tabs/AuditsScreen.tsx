@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { isEditable, localDay } from '@site-audit/core';
+import { isEditable } from '@site-audit/core';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -27,8 +27,8 @@ import { useAuditRows } from '@/hooks/useAuditRows';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { useQueue } from '@/hooks/useQueue';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useWorkspace } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSync';
+import { useToday } from '@/hooks/useToday';
 import { useWait } from '@/hooks/useWait';
 import { describeError } from '@/services/errors';
 
@@ -36,7 +36,6 @@ const NO_POSITION_KEEPING = { disabled: true };
 
 export function AuditsScreen() {
   const navigation = useAppNavigation();
-  const { clock } = useWorkspace().device;
   const toast = useToast();
   const [query, setQuery] = useState('');
   const [pulling, setPulling] = useState(false);
@@ -45,6 +44,7 @@ export function AuditsScreen() {
   const offline = useIsOffline();
   const open = useOpenScreen();
   const deleteAudit = useDeleteAudit();
+  const today = useToday();
   const waitOf = useWait();
   const heldForWifi = useQueue().data?.filter((queued) => waitOf(queued)?.reason === 'wifi');
   const waitingForWifi = new Set(heldForWifi?.map(({ audit }) => audit.id));
@@ -97,7 +97,7 @@ export function AuditsScreen() {
               audits={audits?.filter((audit) => isEditable(audit.status) && !audit.problem).length ?? 0}
               onRefresh={refreshNow}
             />
-            {!query && <ListShortcuts audits={rows.filter((row) => 'id' in row)} onOpen={open} />}
+            {!query && <ListShortcuts audits={rows.filter((row) => 'id' in row)} today={today} onOpen={open} />}
           </Content>
         }
         ListEmptyComponent={nothingToList()}
@@ -109,7 +109,7 @@ export function AuditsScreen() {
             ) : (
               <AuditCard
                 audit={row}
-                today={localDay(clock.now())}
+                today={today}
                 waitingForWifi={waitingForWifi.has(row.id)}
                 onOpen={open}
                 onDelete={deleteAudit}

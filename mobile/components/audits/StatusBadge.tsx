@@ -12,7 +12,7 @@ import type { Tone } from '@/config/tokens';
 
 import { STATUS_LABELS } from './wording';
 
-const LOOKS: Record<AuditStatus, { tone: Tone; icon: Glyph }> = {
+export const STATUS_LOOKS: Record<AuditStatus, { tone: Tone; icon: Glyph }> = {
   not_started: { tone: 'neutral', icon: CircleDashed },
   in_progress: { tone: 'info', icon: Pencil },
   ready: { tone: 'warning', icon: CloudUpload },
@@ -22,5 +22,5 @@ const LOOKS: Record<AuditStatus, { tone: Tone; icon: Glyph }> = {
 };
 
 export function StatusBadge({ status }: { status: AuditStatus }) {
-  return <Badge label={STATUS_LABELS[status]} {...LOOKS[status]} />;
+  return <Badge label={STATUS_LABELS[status]} {...STATUS_LOOKS[status]} />;
 }
