@@ -4,6 +4,7 @@ import { Questionnaire } from './pages/questionnaire';
 import { ReviewPage } from './pages/review';
 import { expectAccessible, LAYOUTS, setLayout } from './support/access';
 import { expect, SAMPLE_SIGN_IN, test } from './support/fixtures';
+import { options, organisationWith, question, template, yesNo } from './support/organisation';
 
 const FIRE_WALK = '5a3d17e0-6c1b-4f52-9d84-000000000002';
 const PERMIT = '5a3d17e0-6c1b-4f52-9d84-000000000003';
@@ -121,4 +122,57 @@ test('Review, the PDF preview and Sync are accessible in every layout', async ({
   await expectAccessible(page, 'sync');
   await tabs.tab('Audits').click();
   await expectAccessible(page, 'audits-under-way');
+});
+
+test('pickers, dialogs and a full Review are accessible in every layout', async ({ page, start, tabs }) => {
+  const [questions, photos] = [new Questionnaire(page), new PhotoSheet(page)];
+  const [action, review] = [new ActionFormPage(page), new ReviewPage(page)];
+  const panel = question('panel', 'dropdown', { options: options({ Normal: 5, 'A zone is isolated': 2, Fault: 0 }) });
+  const server = await start(organisationWith(template([yesNo('exits'), panel])));
+  async function checkDialog(name: string | RegExp, picture: string) {
+    const dialog = page.getByRole('dialog', { name });
+    await expect(dialog).toBeVisible();
+    await expectAccessible(page, picture);
+    await page.keyboard.press('Escape');
+    await expect(dialog).toBeHidden();
+  }
+
+  await tabs.openAudit();
+  await questions.card('panel').locator('[aria-haspopup]').click();
+  await checkDialog(/Question panel/, 'drop-down');
+  await questions.button('Find a question').click();
+  await checkDialog('Find a question', 'find');
+  await questions.choose('exits', 'No');
+  await questions.openPhotos('exits');
+  await photos.addFromLibrary(2);
+  await photos.caption(1).fill('Pallets against exit B');
+  await photos.dialog.getByRole('button', { name: 'Delete photo 1' }).click();
+  await checkDialog('Delete this photo?', 'delete-photo');
+  await photos.close();
+  await questions.addAction('exits');
+  await action.linkedQuestion.click();
+  await checkDialog('Linked question', 'linked-question');
+  await action.save({ description: 'Four pallets block the escape route.', assignee: 'Warehouse lead' });
+  await questions.addAction('panel');
+  await action.fill({ title: 'Call the alarm company' });
+  await action.button('Discard draft').click();
+  await checkDialog('Discard this draft?', 'discard-draft');
+  await action.button('Back').click();
+
+  await questions.complete();
+  await review.answer('exits').scrollIntoViewIfNeeded();
+  await expectAccessible(page, 'review-evidence');
+  await review.button('Mark ready').click();
+  await checkDialog('1 action is not finished', 'drafts');
+  await server.setFault({ fault: 401 });
+  await review.button('Mark ready').click();
+  await review.button('Mark ready anyway').click();
+  await review.button('Sync now').click();
+  await checkDialog('Sign in again to sync', 'sign-in-prompt');
+  await review.back();
+  await tabs.button(/^Delete audit of/).click();
+  await checkDialog(/^Delete the audit of/, 'delete-audit');
+  await tabs.tab('Settings').click();
+  await tabs.button('Sign out').click();
+  await checkDialog('Sign out?', 'sign-out');
 });
