@@ -19,7 +19,7 @@ export function useOpenScreen(): (audit: Pick<LocalAudit, 'id' | 'status'>) => v
   const client = useQueryClient();
 
   const readAhead = (query: StoreQuery<unknown>) =>
-    client.prefetchQuery({ ...storeQueryOptions(store, query), gcTime: PATIENCE_MILLISECONDS });
+    client.prefetchQuery({ ...storeQueryOptions(store, query), staleTime: 0, gcTime: PATIENCE_MILLISECONDS });
 
   /** Reading first lets the screen draw once, whole. It shows a failure itself, and a spinner if the disk is busy. */
   const openQuestions = async (auditId: string) => {

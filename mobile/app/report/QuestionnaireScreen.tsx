@@ -37,7 +37,7 @@ export function QuestionnaireScreen({ navigation, route: { params } }: ScreenPro
           icon={FileWarning}
           title="This audit can’t be opened"
           message={problem}
-          action={{ label: 'Back to audits', onPress: () => navigation.popToTop() }}
+          action={{ label: 'Back to Audits', onPress: () => navigation.popToTop() }}
         />
       ) : locked ? (
         <EmptyState

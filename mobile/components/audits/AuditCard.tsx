@@ -1,16 +1,15 @@
-import { countOf, formatDay, formatScore, isDeletable, isEditable, SUBJECT_TYPE_LABELS } from '@site-audit/core';
-import Calendar from 'lucide-react-native/icons/calendar';
+import { countOf, formatScore, isDeletable, isEditable, SUBJECT_TYPE_LABELS } from '@site-audit/core';
 import Trash from 'lucide-react-native/icons/trash';
-import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/config/tokens';
 import type { LocalAudit } from '@/services/store/auditQueries';
 
+import { DueBadge } from './DueBadge';
 import { StatusBadge } from './StatusBadge';
 
 interface AuditCardProps {
@@ -39,28 +38,19 @@ function notesOn(audit: LocalAudit, waitingForWifi: boolean): [Tone, string][] {
   return notes.filter((note): note is [Tone, string] => Boolean(note[1]));
 }
 
-function DueDate({ audit: { dueDate, status }, today }: Pick<AuditCardProps, 'audit' | 'today'>) {
-  if (!dueDate) return null;
-  const day = formatDay(dueDate, dueDate.startsWith(today.slice(0, 4)) ? 'short' : 'long');
-  const overdue = dueDate < today && isEditable(status);
-  return (
-    <Badge icon={Calendar} tone={overdue ? 'danger' : 'neutral'} label={overdue ? `Overdue · ${day}` : `Due ${day}`} />
-  );
-}
-
 export function AuditCard({ audit, today, waitingForWifi, onOpen, onDelete }: AuditCardProps) {
   const { status, answered, visible } = audit;
   // An assignment that isn't started has nothing to delete, and would only come back.
   const deletable = isDeletable(status) && (status !== 'not_started' || audit.origin === 'device');
   return (
-    <View>
+    <Box className="relative">
       <Card testID={`audit-${audit.id}`} onPress={() => onOpen(audit)} className="gap-2.5">
-        <View className="flex-row flex-wrap justify-between gap-2">
+        <Box className="flex-row flex-wrap justify-between gap-2">
           <StatusBadge status={status} />
-          <DueDate audit={audit} today={today} />
-        </View>
-        <View className={`gap-2 ${deletable ? 'pr-10' : ''}`}>
-          <View className="gap-0.5">
+          <DueBadge audit={audit} today={today} />
+        </Box>
+        <Box className={`gap-2 ${deletable ? 'pr-10' : ''}`}>
+          <Box className="gap-0.5">
             <Text variant="subtitle" weight="bold">
               {audit.subjectName}
             </Text>
@@ -68,12 +58,12 @@ export function AuditCard({ audit, today, waitingForWifi, onOpen, onDelete }: Au
               variant="small"
               tone="muted"
             >{`${SUBJECT_TYPE_LABELS[audit.subjectType]} · ${audit.templateName}`}</Text>
-          </View>
+          </Box>
           {status === 'in_progress' && visible > 0 && (
-            <View className="flex-row items-center gap-2.5">
+            <Box className="flex-row items-center gap-2.5">
               <ProgressBar value={answered} max={visible} label="Questions answered" className="flex-1" />
               <Text variant="caption" tone="muted">{`${answered} of ${visible}`}</Text>
-            </View>
+            </Box>
           )}
           {!isEditable(status) && audit.maxScore > 0 && (
             <Text variant="label" weight="semibold" tone="primary">{`Score ${formatScore(audit)}`}</Text>
@@ -83,18 +73,18 @@ export function AuditCard({ audit, today, waitingForWifi, onOpen, onDelete }: Au
               {note}
             </Text>
           ))}
-        </View>
+        </Box>
       </Card>
       {deletable && (
-        <View className="absolute bottom-1.5 right-1.5">
+        <Box className="absolute bottom-1.5 right-1.5">
           <IconButton
             icon={Trash}
             size={18}
             label={`Delete audit of ${audit.subjectName}`}
             onPress={() => onDelete(audit)}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

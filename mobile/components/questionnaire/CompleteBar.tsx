@@ -38,7 +38,7 @@ export function CompleteBar() {
   };
 
   return (
-    <BottomBar>
+    <BottomBar besideRail>
       {remaining !== null && <Remaining count={remaining} isCramped={isCramped} />}
       {isCramped ? (
         <IconButton
@@ -73,7 +73,7 @@ function Remaining({ count, isCramped }: { count: number; isCramped: boolean }) 
       variant="label"
       weight="semibold"
       tone={count > 0 ? 'danger' : 'success'}
-      className="w-full self-center md:w-auto md:flex-1"
+      className="w-full self-center md:flex-1"
     >
       {isCramped ? brief : message}
     </Text>

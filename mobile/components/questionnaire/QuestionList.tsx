@@ -51,6 +51,8 @@ export function QuestionList({ attachments }: { attachments: AuditAttachments | 
       onLoad={() => start && guide.jumpTo(start.item, start.item, false)}
       onCommitLayoutEffect={guide.holdTarget}
       onScrollBeginDrag={guide.endJump}
+      // Without it, a browser's list hears of a scroll only when that ends.
+      scrollEventThrottle={1}
       onScroll={guide.followScroll}
     />
   );

@@ -38,7 +38,8 @@ function useFiguresWidth(figures: string): number {
 
 export function SectionChip({ sectionIndex }: { sectionIndex: number }) {
   const { tally, selected, title, done, name, show } = useSection(sectionIndex);
-  const figures = tally.maxScore > 0 ? formatPoints(tally) : formatProgress(tally);
+  const isScored = tally.maxScore > 0;
+  const figures = formatPoints(tally);
   const width = useFiguresWidth(figures);
   return (
     <Box className="relative max-w-[280px] px-[4px]">
@@ -46,18 +47,24 @@ export function SectionChip({ sectionIndex }: { sectionIndex: number }) {
         role="tab"
         aria-label={name}
         label={title}
-        style={{ paddingRight: width + 20 }}
+        style={isScored ? { paddingRight: width + 20 } : undefined}
         icon={done ? Check : undefined}
         selected={selected}
         onPress={show}
       />
-      <Box aria-hidden className="pointer-events-none absolute inset-y-0 right-[16px] justify-center" style={{ width }}>
-        <Box className={`rounded-full py-0.5 ${selected ? 'bg-white/20' : 'bg-tint'}`}>
-          <Text variant="caption" weight="semibold" tone={selected ? 'inverse' : 'neutral'} centred numberOfLines={1}>
-            {figures}
-          </Text>
+      {isScored && (
+        <Box
+          aria-hidden
+          className="pointer-events-none absolute inset-y-0 right-[16px] justify-center"
+          style={{ width }}
+        >
+          <Box className={`rounded-full py-0.5 ${selected ? 'bg-white/20' : 'bg-tint'}`}>
+            <Text variant="caption" weight="semibold" tone={selected ? 'inverse' : 'neutral'} centred numberOfLines={1}>
+              {figures}
+            </Text>
+          </Box>
         </Box>
-      </Box>
+      )}
       <Box className="pointer-events-none absolute inset-x-[16px] bottom-[4px] h-[3px]">
         <Box
           className={`h-full rounded-full ${selected ? 'bg-surface' : 'bg-primary'}`}

@@ -52,6 +52,7 @@ export function TypedAnswer({ item, entry, error }: AnswerProps) {
       label={question.label}
       required={question.mandatory}
       value={text}
+      placeholder={isNumber ? 'Enter a number' : 'Type your answer'}
       error={isUnfinished ? undefined : error}
       limit={LIMITS.textAnswerLength}
       autoComplete="off"

@@ -16,7 +16,7 @@ export function useUndoToast(editor: AuditEditor): void {
       const stop = editor.onClearing(({ count, undo }) => {
         const message = `${countOf(count, 'hidden answer')} cleared.`;
         offer = { message, shownAt: Date.now() };
-        toast({ message, action: { label: 'Undo', onPress: () => offer && undo() } });
+        toast({ message, action: undo && { label: 'Undo', onPress: () => offer && undo() } });
       });
       return () => {
         editor.finishTyping();

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { Box } from './elements';
 import { Text } from './Text';
 
 export interface BarTitleProps {
@@ -10,7 +9,7 @@ export interface BarTitleProps {
 /** The light text of a dark bar. It takes the room that the bar's buttons leave. */
 export function BarTitle({ title, subtitle }: BarTitleProps) {
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Text variant={subtitle ? 'subtitle' : 'title'} weight="bold" tone="inverse" heading={1} numberOfLines={1}>
         {title}
       </Text>
@@ -19,6 +18,6 @@ export function BarTitle({ title, subtitle }: BarTitleProps) {
           {subtitle}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -35,9 +35,11 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Swit
         ) : null}
       </Box>
       <Box
-        className={`w-[52px] rounded-full p-[3px] ${value ? 'items-end bg-primary' : 'items-start bg-neutral-solid'}`}
+        className={`h-[32px] w-[52px] justify-center rounded-full border-2 ${value ? 'items-end border-primary bg-primary' : 'items-start border-neutral-solid bg-page'}`}
       >
-        <Box className="h-[26px] w-[26px] items-center justify-center rounded-full bg-surface">
+        <Box
+          className={`items-center justify-center rounded-full ${value ? 'mr-[2px] h-[24px] w-[24px] bg-surface' : 'ml-[6px] h-[16px] w-[16px] bg-neutral-solid'}`}
+        >
           {value && <Icon icon={Check} tone="primary" size={16} />}
         </Box>
       </Box>

@@ -56,3 +56,16 @@
   display: -webkit-box;
   -webkit-box-orient: vertical;
 }
+
+/* Each weight of Inter is a family. The weight is named for scripts that fall back to another typeface. */
+.words {
+  font-synthesis: none;
+}
+
+.words.font-regular {
+  font-weight: 400;
+}
+
+.words:is(.font-semibold, .font-bold) {
+  font-weight: 700;
+}

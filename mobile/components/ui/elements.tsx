@@ -18,6 +18,7 @@ export interface BoxProps extends ElementProps {
     paddingLeft?: number;
     boxShadow?: string;
   };
+  /** On the web it is given a DOM element, which lacks `measure` and its kin. */
   ref?: Ref<View>;
 }
 

@@ -27,7 +27,8 @@ export interface EditorState {
 /** Answers that a change has just cleared by hiding their questions. */
 export interface Clearing {
   count: number;
-  undo(): void;
+  /** Absent when the change was made before the app last ended. */
+  undo?(): void;
 }
 
 interface Cause {
@@ -41,6 +42,8 @@ export class AuditEditor {
   readonly state: StoreApi<EditorState>;
   private readonly clearingListeners = new Set<(clearing: Clearing) => void>();
   private typing: Cause | null = null;
+  /** Kept until a screen can tell the auditor. */
+  private clearedOnOpening = 0;
   private blocking: Set<ChecklistItem> | null = null;
 
   constructor(
@@ -100,6 +103,8 @@ export class AuditEditor {
 
   onClearing(listener: (clearing: Clearing) => void): () => void {
     this.clearingListeners.add(listener);
+    if (this.clearedOnOpening > 0) listener({ count: this.clearedOnOpening });
+    this.clearedOnOpening = 0;
     return () => this.clearingListeners.delete(listener);
   }
 
@@ -107,7 +112,10 @@ export class AuditEditor {
     const cleared = this.sheet.clearHidden();
     if (cleared.size === 0) return;
     this.apply(new Map([...cleared.keys()].map((item) => [item, EMPTY_ENTRY])));
-    if (!cause) return;
+    if (!cause) {
+      this.clearedOnOpening = cleared.size;
+      return;
+    }
     const clearing = { count: cleared.size, undo: () => this.restore(cause, cleared) };
     for (const listener of this.clearingListeners) listener(clearing);
   }
