@@ -21,8 +21,9 @@ async function auditOf(...sections) {
   async function restart() {
     await device.idle();
     await device.launch();
-    await open();
+    const opened = await open();
     await device.idle();
+    return opened;
   }
   async function send() {
     await markReady(device.workspace, ID);
@@ -74,8 +75,12 @@ test('what a typed parent hides outlives each key, and is cleared at the next op
   type('count', '12');
   await device.idle();
   expect(await stored()).toEqual({ count: '12', child: 'No' });
-  await restart();
+  const { editor } = await restart();
   expect(await stored()).toEqual({ count: '12' });
+  const told = jest.fn();
+  editor.onClearing(told)();
+  editor.onClearing(told);
+  expect(told.mock.calls).toEqual([[{ count: 1 }]]);
 });
 
 test.each([',', '.'] as const)('1,23 reaches the server as 1.23 where "%s" groups thousands', async (mark) => {
