@@ -27,7 +27,7 @@ test('an audit that is locked under the questionnaire leads to its Review, and a
   await button('Complete');
   await commands().deleteAudit(workspace, auditId());
   await see('This audit is no longer on this device.');
-  await press(/^Back to audits$/i);
+  await press('Back to Audits');
   expect(await button('New report')).toBeOnTheScreen();
 });
 
@@ -40,8 +40,8 @@ test('a checklist from a newer server says which part this version can’t read'
   });
   await startAudit(NOTES);
   await see('This audit can’t be opened');
-  await see(/Tell your administrator: .*type/);
-  await press(/^Back to audits$/i);
+  await see(/a question of the type “signature”/);
+  await press('Back to Audits');
   expect(await button('New report')).toBeOnTheScreen();
 });
 
