@@ -16,9 +16,9 @@ export function SignInScreen() {
     <View className="flex-1 bg-surface">
       <FormScrollView contentContainerStyle={FILL}>
         <View className={`grow ${isTablet ? 'flex-row' : ''}`}>
-          <Hero className={isTablet ? 'flex-1' : 'pb-16'} style={{ paddingTop: top + (isTablet ? 0 : 56) }} />
+          <Hero className={isTablet ? 'flex-1' : 'pb-[64px]'} style={{ paddingTop: top + (isTablet ? 0 : 56) }} />
           <View
-            className={`bg-surface ${isTablet ? 'flex-1 justify-center' : '-mt-6 grow rounded-t-3xl'}`}
+            className={`bg-surface ${isTablet ? 'flex-1 justify-center' : '-mt-[24px] grow rounded-t-[24px]'}`}
             style={{ paddingBottom: bottom, paddingLeft: isTablet ? 0 : left, paddingRight: right }}
           >
             <View className="w-full max-w-md gap-4 self-center px-[20px] py-7">

@@ -35,7 +35,7 @@ function CredentialField({ control, name, ...look }: CredentialFieldProps) {
   );
 }
 
-/** `known` is the account whose session has ended. It stays fixed, because only its owner can send its queue. */
+/** `known` is the account whose session has ended. Only its owner can send its queue, so only the password is asked. */
 export function SignInForm({ known }: { known?: Omit<Credentials, 'password'> }) {
   const accounts = useAccounts();
   const [failure, setFailure] = useState<string>();
@@ -55,30 +55,32 @@ export function SignInForm({ known }: { known?: Omit<Credentials, 'password'> })
 
   return (
     <View className="gap-4">
-      <CredentialField
-        control={control}
-        name="orgCode"
-        label="Organisation code"
-        icon={Building}
-        disabled={Boolean(known)}
-        autoCapitalize="characters"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <CredentialField
-        control={control}
-        name="email"
-        label="E-mail"
-        icon={Mail}
-        disabled={Boolean(known)}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      {!known && (
+        <>
+          <CredentialField
+            control={control}
+            name="orgCode"
+            label="Organisation code"
+            icon={Building}
+            autoCapitalize="characters"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('email')}
+          />
+          <CredentialField
+            control={control}
+            name="email"
+            label="E-mail"
+            icon={Mail}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('password')}
+          />
+        </>
+      )}
       <CredentialField
         control={control}
         name="password"

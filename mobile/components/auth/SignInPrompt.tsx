@@ -10,7 +10,7 @@ export function SignInPrompt() {
   const prompting = useSyncState((state) => state.prompting);
   return (
     <Sheet visible={prompting} title="Sign in again to sync" onClose={() => workspace.sync.dismissPrompt()}>
-      <Text tone="muted">Your session has ended. Your work is safe on this device, and you can keep working.</Text>
+      <Text tone="muted">{`Your session has ended, and your work is safe on this device. Enter the password for ${user.email}, or close this and keep working.`}</Text>
       <SignInForm known={{ orgCode, email: user.email }} />
     </Sheet>
   );
