@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { queryOptions, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { queryOptions, useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { Scope, Store, Topic } from '@/services/store/store';
 
@@ -36,5 +37,11 @@ export function useStoreQuery<Result>(
   topics = ANY_RECORD,
 ): UseQueryResult<Result> {
   const { store } = useWorkspace();
-  return useQuery({ ...storeQueryOptions(store, { key, read }, topics), enabled: useIsFocused() });
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  const options = storeQueryOptions(store, { key, read }, topics);
+  const catchUp = useEffectEvent(() => void client.prefetchQuery(options));
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  // Asked when needed rather than watched, so that covering a screen doesn't render it again.
+  return useQuery({ ...options, enabled: () => navigation.isFocused() });
 }

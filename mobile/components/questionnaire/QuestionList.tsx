@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScrollView } from '@/components/ui/keyboard';
@@ -11,6 +11,7 @@ import { attachmentsOf, type AuditAttachments } from '@/services/store/attachmen
 import { QuestionCard } from './QuestionCard';
 import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 import { isQuestion, rowKey, rowType, toRows, type Row } from './rows';
+import { useIsDrawn } from './useIsDrawn';
 
 const DRAW_DISTANCE = 250;
 // A phone's screenful, so that the list measures its first rows in one pass.
@@ -22,7 +23,7 @@ export function QuestionList({ attachments }: { attachments: AuditAttachments | 
   const { editor, guide } = useQuestionnaire();
   const visibleItems = useFollowingState((state) => state.visibleItems);
   // The cards beyond the screen's edge can wait until the first ones have been drawn.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawDistance = useIsDrawn() ? DRAW_DISTANCE : 0;
   const rows = useMemo(() => toRows(editor.sheet.checklist, visibleItems), [editor, visibleItems]);
   const [start] = useState(() => {
     const { place } = guide.state.getState();

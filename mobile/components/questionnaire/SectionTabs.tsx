@@ -1,28 +1,29 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 import { SectionChip, SectionRailRow } from './SectionTab';
+import { useIsDrawn } from './useIsDrawn';
 
 import { Box } from '@/components/ui/elements';
+import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
 
 const CHIPS_STYLE = { paddingHorizontal: 12 };
 const RAIL_STYLE = { padding: 8 };
-const NO_POSITION_KEEPING = { disabled: true };
 
 /** The sections that have a question showing, as a row of chips or as a rail. */
 export function SectionTabs({ rail }: { rail?: boolean }) {
   // The questions are drawn first. The tabs' room is kept, so nothing moves when they follow.
-  const isDue = useDeferredValue(true, false);
+  const isDrawn = useIsDrawn();
   return (
     <Box
       role="tablist"
       aria-label="Sections"
       className={rail ? 'w-rail max-w-[40%] border-r border-line bg-surface' : 'min-h-[54px] pb-[10px]'}
     >
-      {isDue && <TabList rail={rail} />}
+      {isDrawn && <TabList rail={rail} />}
     </Box>
   );
 }

@@ -30,9 +30,7 @@ export function ChoiceTile({
   disabled,
   className = '',
 }: ChoiceTileProps) {
-  const colour = checked
-    ? `${TONE_CLASSES[tone].chosen} active:opacity-70`
-    : 'border-control bg-surface active:bg-pressed';
+  const colour = checked ? TONE_CLASSES[tone].chosen : 'border-control bg-surface';
   const shape = stacked ? 'min-h-12 gap-3 px-3' : 'min-h-14 flex-wrap content-center justify-center gap-x-1 px-1';
   return (
     <Touchable
@@ -41,7 +39,7 @@ export function ChoiceTile({
       aria-checked={checked}
       disabled={disabled}
       onPress={onPress}
-      className={`flex-row items-center rounded-xl border-2 py-2 ${shape} ${colour} ${disabled && !checked ? 'opacity-60' : ''} ${className}`}
+      className={`flex-row items-center rounded-xl border-2 py-2 active:bg-pressed ${shape} ${colour} ${disabled && !checked ? 'opacity-60' : ''} ${className}`}
     >
       {stacked ? (
         <Box

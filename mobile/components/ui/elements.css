@@ -22,7 +22,8 @@
   touch-action: manipulation;
 }
 
-:where(.touchable:disabled) {
+/* A control is one target, however its icon and label change under the finger. */
+:where(.touchable:disabled, .touchable > *) {
   pointer-events: none;
 }
 

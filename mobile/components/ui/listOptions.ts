@@ -1,0 +1,2 @@
+/** For `maintainVisibleContentPosition`, on a list that should show its new top when it is filtered or reordered. */
+export const NO_POSITION_KEEPING = { disabled: true };
