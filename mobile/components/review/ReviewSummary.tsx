@@ -44,8 +44,10 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
     `${formatCount(tally.answered)} of ${formatCount(tally.visible)} answered`,
     countOf(attachments.photos.length, 'photo'),
     countOf(attachments.actions.length, 'action'),
-    attachments.drafts.length > 0 && countOf(attachments.drafts.length, 'draft'),
-  ].filter(Boolean);
+    ...(attachments.drafts.length > 0 ? [countOf(attachments.drafts.length, 'draft')] : []),
+  ];
+  // A line never ends on a number whose noun is on the next.
+  const countsLine = counts.map((count) => count.replace(' ', '\u00a0')).join(' · ');
   return (
     <Content className="gap-3 pt-4">
       {saveState === 'failed' && <Banner tone="danger" title="Not saved" message={NOT_SAVED} />}
@@ -79,7 +81,7 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
           </Box>
           {tally.maxScore > 0 && <ProgressBar label="Score" value={tally.score} max={tally.maxScore} />}
           <Text variant="small" tone="muted">
-            {counts.join(' · ')}
+            {countsLine}
           </Text>
         </Box>
         {isEditable(audit.status) && (
