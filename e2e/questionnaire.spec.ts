@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { asUpload, PhotoSheet } from './pages/photoSheet';
 import { Questionnaire } from './pages/questionnaire';
 import { expect, test as base } from './support/fixtures';
 import { options, organisationWith, question, template, yesNo } from './support/organisation';
+import { orientedPhoto } from './testImages';
 
 const test = base.extend<{ form: Questionnaire; open: (...sections: object[][]) => Promise<void> }>({
   form: ({ page }, provide) => provide(new Questionnaire(page)),
@@ -69,6 +71,35 @@ test('a recycled tile does not keep the keyboard focus', async ({ page, form, op
   await expect(form.progress).toHaveText('1 of 100');
 });
 
+test('cards are drawn during a long scroll, and Tab then visits them in order', async ({ page, form, open }) => {
+  await open(many(200, (number) => yesNo(`q${number}`)));
+  const blankFrames = await form.list.evaluate(async (list) => {
+    let blank = 0;
+    for (let frame = 0; frame < 120; frame++) {
+      list.scrollTop += 40;
+      await new Promise(requestAnimationFrame);
+      const tops = [...list.querySelectorAll('[data-testid^=question-]')].map(
+        (card) => card.getBoundingClientRect().top,
+      );
+      if (!tops.some((top) => top > 0 && top < innerHeight)) blank++;
+    }
+    return blank;
+  });
+  // A list that waits for the scroll to end is blank for most of it. A busy machine may miss a few frames.
+  expect(blankFrames).toBeLessThan(60);
+
+  await form.scrollTo('q30');
+  await form.option('q30', 'Yes').focus();
+  const visited = new Set();
+  for (let press = 0; press < 60; press++) {
+    visited.add(await page.evaluate(() => document.activeElement.closest('[data-testid^=question-]')?.dataset.testid));
+    await page.keyboard.press('Tab');
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  }
+  expect([...visited]).toEqual(many(visited.size, (number) => `question-q${29 + number}`));
+  expect(visited.size).toBeGreaterThan(10);
+});
+
 test('typing goes on while it shows and hides questions above its field', async ({ page, form, open }) => {
   await open([
     yesNo('first'),
@@ -86,7 +117,12 @@ test('typing goes on while it shows and hides questions above its field', async 
   await expect(form.progress).toHaveText('1 of 12');
 });
 
-test('every jump lands exactly among 1,000 questions with 300 conditions', async ({ page, form, open, tabs }) => {
+test('every jump lands exactly among 1,000 questions with 300 conditions and 100 photos', async ({
+  page,
+  form,
+  open,
+  tabs,
+}) => {
   const kinds = [
     yesNo,
     (id, rest) => question(id, 'textarea', rest),
@@ -101,6 +137,14 @@ test('every jump lands exactly among 1,000 questions with 300 conditions', async
   await open(...many(40, (section) => questions.slice(section * 25 - 25, section * 25)));
   await form.choose('q1', 'Yes');
   await expect(form.progress).toHaveText('1 of 1,000');
+  const sheet = new PhotoSheet(page);
+  const photos = Array(20).fill(asUpload(await orientedPhoto(1, 60, 40)));
+  for (const id of ['q1', 'q2', 'q3', 'q4', 'q5']) {
+    await form.openPhotos(id);
+    await sheet.choose(photos);
+    await expect(sheet.thumbnails).toHaveCount(20, { timeout: 60_000 });
+    await sheet.close();
+  }
 
   await form.complete();
   await expectAtTop(form, 'q990');
