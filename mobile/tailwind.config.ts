@@ -24,7 +24,7 @@ export default {
     textOpacity: false,
   },
   theme: {
-    screens: { md: `${breakpoints.tablet}px`, lg: `${breakpoints.wide}px` },
+    screens: { md: `${breakpoints.tablet}px` },
     extend: {
       colors: { ...colours, ...tones },
       fontFamily,

@@ -58,6 +58,6 @@ export const shadows = {
   floating: { boxShadow: '0 6px 20px rgba(15, 23, 42, 0.22)' },
 } as const;
 
-export const breakpoints = { tablet: 768, wide: 1024 } as const;
+export const breakpoints = { tablet: 768 } as const;
 
 export const widths = { content: 900, sheet: 640, rail: 256 } as const;

@@ -16,6 +16,7 @@ import { useToast } from '@/components/context/ToastContext';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Content, Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -31,8 +32,6 @@ import { useIsOffline } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { useWait } from '@/hooks/useWait';
 import { describeError } from '@/services/errors';
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 export function AuditsScreen() {
   const navigation = useAppNavigation();

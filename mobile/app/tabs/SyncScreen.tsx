@@ -7,6 +7,7 @@ import { FailedEmailCard } from '@/components/sync/FailedEmailCard';
 import { QueueCard } from '@/components/sync/QueueCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
 import { Content, Screen } from '@/components/ui/Screen';
 import { LoadingState } from '@/components/ui/Spinner';
 import { TopBar } from '@/components/ui/TopBar';
@@ -18,8 +19,6 @@ import { listFailedEmails, type LocalAction } from '@/services/store/actions';
 import type { QueuedAudit } from '@/services/store/queuedAudits';
 
 type Row = QueuedAudit | LocalAction;
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 const keyOf = (row: Row) => ('audit' in row ? row.audit.id : row.id);
 const typeOf = (row: Row) => ('audit' in row ? 'audit' : 'email');

@@ -40,8 +40,7 @@ function notesOn(audit: LocalAudit, waitingForWifi: boolean): [Tone, string][] {
 
 export function AuditCard({ audit, today, waitingForWifi, onOpen, onDelete }: AuditCardProps) {
   const { status, answered, visible } = audit;
-  // An assignment that isn't started has nothing to delete, and would only come back.
-  const deletable = isDeletable(status) && (status !== 'not_started' || audit.origin === 'device');
+  const deletable = isDeletable(status);
   return (
     <Box className="relative">
       <Card testID={`audit-${audit.id}`} onPress={() => onOpen(audit)} className="gap-2.5">

@@ -3,6 +3,7 @@ import { isEditable } from '@site-audit/core';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
 import { Content } from '@/components/ui/Screen';
 import type { AuditEditor } from '@/services/editing/auditEditor';
 import { outlineAudit, type OutlinedSection } from '@/services/report/outline';
@@ -15,7 +16,6 @@ import { FILTERS, reviewRows, sectionKey, type ReviewFilter, type ReviewRow } fr
 import { ReviewSummary } from './ReviewSummary';
 
 const FOOT = { paddingBottom: 24 };
-const STAY_PUT = { disabled: true };
 
 interface ReviewListProps {
   audit: LocalAudit;
@@ -63,7 +63,7 @@ export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
         </>
       }
       contentContainerStyle={FOOT}
-      maintainVisibleContentPosition={STAY_PUT}
+      maintainVisibleContentPosition={NO_POSITION_KEEPING}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useMemo, useRef, useState } from 'react';
 import { Box, Touchable } from './elements';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { NO_POSITION_KEEPING } from './listOptions';
 import { SearchField } from './SearchField';
 import { SectionHeading } from './SectionHeading';
 import { Text } from './Text';
@@ -35,8 +36,6 @@ export interface PickerListProps {
 
 /** An item, or a heading's text. */
 type Row = PickerItem | string;
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 function withPinned(items: readonly PickerItem[], keys: readonly string[], title: string): readonly Row[] {
   const pinned = new Set(keys.flatMap((key) => items.find((item) => item.key === key) ?? []));
