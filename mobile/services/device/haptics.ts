@@ -1,4 +1,11 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  NotificationFeedbackType,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 // Many tablets have no motor, and nothing depends on the buzz.
 const ignore = () => {};
@@ -7,6 +14,8 @@ export function signalError(): void {
   notificationAsync(NotificationFeedbackType.Error).catch(ignore);
 }
 
+/** Off iOS, `selectionAsync` is a long buzz that ignores the user's setting for touch feedback. */
 export function signalSelection(): void {
-  selectionAsync().catch(ignore);
+  if (Platform.OS === 'ios') selectionAsync().catch(ignore);
+  if (Platform.OS === 'android') performAndroidHapticsAsync(AndroidHaptics.Clock_Tick).catch(ignore);
 }

@@ -96,6 +96,17 @@ describe('background sync', () => {
 });
 
 describe('secrets and preferences', () => {
+  test('a removal that a full disk refused is not reported as done at the second try', async () => {
+    const { preferences } = await openDevice();
+    await preferences.set('session', 'kept');
+    phone.disk.full = true;
+    await expect(preferences.remove('session')).rejects.toThrow();
+    await expect(preferences.remove('session')).rejects.toThrow();
+    phone.disk.full = false;
+    await preferences.remove('session');
+    expect(await (await reopenDevice()).preferences.get('session')).toBeNull();
+  });
+
   test.each(['secrets', 'preferences'])('%s survive a kill until removed', async (name) => {
     await (await openDevice())[name].set('key', 'value');
     const store = (await reopenDevice())[name];
@@ -162,7 +173,8 @@ test('haptics and the Settings link reach the system', async () => {
   load('haptics').signalError();
   load('haptics').signalSelection();
   expect(await load('systemSettings').openSystemSettings()).toBe(true);
-  expect(phone).toMatchObject({ haptics: ['error', 'selection'], settingsOpened: 1 });
+  const tick = platform === 'android' ? 'clock-tick' : 'selection';
+  expect(phone).toMatchObject({ haptics: ['error', tick], settingsOpened: 1 });
 });
 
 test("the version is the app's", () => {

@@ -1,4 +1,4 @@
-import { phone } from '../phone';
+import { phone, platform } from '../phone';
 import { nativeCalls } from './appProcess';
 
 const ACCESSIBILITY = { AFTER_FIRST_UNLOCK: 0, AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, WHEN_UNLOCKED: 5 };
@@ -30,12 +30,20 @@ export function createSecureStore() {
 }
 
 export function createAsyncStorage() {
+  // iOS changes its copy in memory before the file, and doesn't put it back when the file can't be written.
+  const removedFromMemory = new Set();
   return nativeCalls({
-    getItem: (key) => phone.preferences.get(key) ?? null,
+    getItem: (key) => (removedFromMemory.has(key) ? null : (phone.preferences.get(key) ?? null)),
     setItem(key, value) {
+      removedFromMemory.delete(key);
       if (phone.disk.full) throw new Error('database or disk is full');
       phone.preferences.set(key, value);
     },
-    removeItem: (key) => void phone.preferences.delete(key),
+    removeItem(key) {
+      if (removedFromMemory.has(key)) return;
+      if (phone.disk.full && platform === 'ios') removedFromMemory.add(key);
+      if (phone.disk.full) throw new Error('database or disk is full');
+      phone.preferences.delete(key);
+    },
   });
 }

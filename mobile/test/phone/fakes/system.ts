@@ -11,6 +11,7 @@ export const createAppState = () => ({
 export const createHaptics = () =>
   nativeCalls({
     notificationAsync: (type) => void phone.haptics.push(type),
+    performHapticsAsync: (type) => void phone.haptics.push(type),
     selectionAsync: () => void phone.haptics.push('selection'),
   });
 
