@@ -7,13 +7,15 @@ import { useAppNavigation } from './useAppNavigation';
 import { attachmentsQuery } from './useAttachments';
 import { auditQuery } from './useAudit';
 import { useWorkspace } from './useSession';
-import { storeQueryOptions, type StoreQuery } from './useStoreQuery';
+import { EVERYTHING, storeQueryOptions, type StoreQuery } from './useStoreQuery';
 
 /** How long a press may go unanswered, and how long what it read waits for its screen. */
 const PATIENCE_MILLISECONDS = 300;
 
+type Target = Pick<LocalAudit, 'id' | 'status'>;
+
 /** Leads to an audit: its questions while it can be edited, its Review once it is locked. */
-export function useOpenScreen(): (audit: Pick<LocalAudit, 'id' | 'status'>) => void {
+export function useOpenScreen(): (audit: Target) => void {
   const navigation = useAppNavigation();
   const { store, openAudits } = useWorkspace();
   const client = useQueryClient();
@@ -22,18 +24,18 @@ export function useOpenScreen(): (audit: Pick<LocalAudit, 'id' | 'status'>) => v
     client.prefetchQuery({ ...storeQueryOptions(store, query), staleTime: 0, gcTime: PATIENCE_MILLISECONDS });
 
   /** Reading first lets the screen draw once, whole. It shows a failure itself, and a spinner if the disk is busy. */
-  const openQuestions = async (auditId: string) => {
+  const open = async ({ id: auditId, status }: Target) => {
+    const screen = isEditable(status) ? 'Questionnaire' : 'Review';
     const lease = openAudits.lease(auditId);
     const read = Promise.allSettled([
       lease.opened,
-      readAhead(auditQuery(auditId)),
+      readAhead(auditQuery(auditId, screen === 'Review' ? EVERYTHING : undefined)),
       readAhead(attachmentsQuery(auditId)),
     ]);
     await Promise.race([read, new Promise((resolve) => setTimeout(resolve, PATIENCE_MILLISECONDS))]);
-    if (navigation.isFocused()) navigation.navigate('Questionnaire', { auditId });
+    if (navigation.isFocused()) navigation.navigate(screen, { auditId });
     setTimeout(lease.release, PATIENCE_MILLISECONDS);
   };
 
-  return ({ id, status }) =>
-    isEditable(status) ? void openQuestions(id) : navigation.navigate('Review', { auditId: id });
+  return (audit) => void open(audit);
 }

@@ -13,9 +13,10 @@ export const CATALOGUE: Topic[] = ['catalogue'];
 export interface StoreQuery<Result> {
   key: QueryKey;
   read: (scope: Scope) => Promise<Result>;
+  topics?: Topic[];
 }
 
-export function storeQueryOptions<Result>(store: Store, { key, read }: StoreQuery<Result>, topics = ANY_RECORD) {
+export function storeQueryOptions<Result>(store: Store, { key, read, topics = ANY_RECORD }: StoreQuery<Result>) {
   return queryOptions({
     queryKey: key,
     queryFn: () => store.read(read),
@@ -34,12 +35,12 @@ export function storeQueryOptions<Result>(store: Store, { key, read }: StoreQuer
 export function useStoreQuery<Result>(
   key: QueryKey,
   read: (scope: Scope) => Promise<Result>,
-  topics = ANY_RECORD,
+  topics?: Topic[],
 ): UseQueryResult<Result> {
   const { store } = useWorkspace();
   const client = useQueryClient();
   const navigation = useNavigation();
-  const options = storeQueryOptions(store, { key, read }, topics);
+  const options = storeQueryOptions(store, { key, read, topics });
   const catchUp = useEffectEvent(() => void client.prefetchQuery(options));
   useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
   // Asked when needed rather than watched, so that covering a screen doesn't render it again.

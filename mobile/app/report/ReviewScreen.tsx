@@ -6,21 +6,17 @@ import { Screen } from '@/components/ui/Screen';
 import { LoadingState } from '@/components/ui/Spinner';
 import type { ScreenProps } from '@/hooks/routes';
 import { useAttachments } from '@/hooks/useAttachments';
+import { useAudit } from '@/hooks/useAudit';
 import { useOpenAudit } from '@/hooks/useOpenAudit';
+import { EVERYTHING } from '@/hooks/useStoreQuery';
 import { useSyncHold } from '@/hooks/useSync';
 import { describeError } from '@/services/errors';
-import { EVERYTHING, useStoreQuery } from '@/hooks/useStoreQuery';
-import { findAudit } from '@/services/store/auditQueries';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const { auditId } = route.params;
   useSyncHold(auditId);
   // Answers too: the first of them, which start the audit, may still be on their way to the database.
-  const { data: audit, error: auditError } = useStoreQuery(
-    ['reviewed', auditId],
-    (scope) => findAudit(scope, auditId),
-    EVERYTHING,
-  );
+  const { data: audit, error: auditError } = useAudit(auditId, EVERYTHING);
   const { data: attachments, error: attachmentsError } = useAttachments(auditId);
   const { editor, failure } = useOpenAudit(auditId);
 

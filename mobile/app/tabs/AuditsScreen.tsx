@@ -16,7 +16,7 @@ import { useToast } from '@/components/context/ToastContext';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
+import { NO_POSITION_KEEPING, useDrawDistance } from '@/components/ui/listOptions';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Content, Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -43,6 +43,7 @@ export function AuditsScreen() {
   const offline = useIsOffline();
   const open = useOpenScreen();
   const deleteAudit = useDeleteAudit();
+  const drawDistance = useDrawDistance();
   const today = useToday();
   const waitOf = useWait();
   const heldForWifi = useQueue().data?.filter((queued) => waitOf(queued)?.reason === 'wifi');
@@ -86,6 +87,7 @@ export function AuditsScreen() {
         keyExtractor={(row) => ('group' in row ? row.group : row.id)}
         getItemType={(row) => ('group' in row ? 'heading' : 'audit')}
         keyboardShouldPersistTaps="handled"
+        drawDistance={drawDistance}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={NO_POSITION_KEEPING}
         refreshControl={<PullToRefresh refreshing={pulling} onRefresh={() => void refreshNow()} />}

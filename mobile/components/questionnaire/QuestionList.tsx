@@ -4,6 +4,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScrollView } from '@/components/ui/keyboard';
+import { useDrawDistance } from '@/components/ui/listOptions';
 import { Content } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { attachmentsOf, type AuditAttachments } from '@/services/store/attachments';
@@ -11,9 +12,7 @@ import { attachmentsOf, type AuditAttachments } from '@/services/store/attachmen
 import { QuestionCard } from './QuestionCard';
 import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 import { isQuestion, rowKey, rowType, toRows, type Row } from './rows';
-import { useIsDrawn } from './useIsDrawn';
 
-const DRAW_DISTANCE = 250;
 // A phone's screenful, so that the list measures its first rows in one pass.
 const FIRST_BATCH = { initialDrawBatchSize: 4 };
 // Lets the last card's buttons scroll clear of a toast.
@@ -22,8 +21,7 @@ const CONTENT_STYLE = { paddingBottom: 72 };
 export function QuestionList({ attachments }: { attachments: AuditAttachments | undefined }) {
   const { editor, guide } = useQuestionnaire();
   const visibleItems = useFollowingState((state) => state.visibleItems);
-  // The cards beyond the screen's edge can wait until the first ones have been drawn.
-  const drawDistance = useIsDrawn() ? DRAW_DISTANCE : 0;
+  const drawDistance = useDrawDistance();
   const rows = useMemo(() => toRows(editor.sheet.checklist, visibleItems), [editor, visibleItems]);
   const [start] = useState(() => {
     const { place } = guide.state.getState();

@@ -5,10 +5,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useFollowingState, useQuestionnaire } from './QuestionnaireContext';
 import { SectionChip, SectionRailRow } from './SectionTab';
-import { useIsDrawn } from './useIsDrawn';
 
 import { Box } from '@/components/ui/elements';
 import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
+import { useIsDrawn } from '@/components/ui/useIsDrawn';
 
 const CHIPS_STYLE = { paddingHorizontal: 12 };
 const RAIL_STYLE = { padding: 8 };
@@ -57,7 +57,8 @@ function TabList({ rail }: { rail?: boolean }) {
       horizontal={!rail}
       data={sectionIndexes}
       keyExtractor={String}
-      renderItem={({ item }) => <Tab sectionIndex={item} />}
+      // Keyed, so that a recycled tab doesn't show the last section's figures until its own follow.
+      renderItem={({ item }) => <Tab key={item} sectionIndex={item} />}
       contentContainerStyle={rail ? RAIL_STYLE : CHIPS_STYLE}
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
       drawDistance={100}

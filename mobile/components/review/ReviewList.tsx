@@ -3,7 +3,7 @@ import { isEditable } from '@site-audit/core';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { NO_POSITION_KEEPING } from '@/components/ui/listOptions';
+import { NO_POSITION_KEEPING, useDrawDistance } from '@/components/ui/listOptions';
 import { Content } from '@/components/ui/Screen';
 import type { AuditEditor } from '@/services/editing/auditEditor';
 import { outlineAudit, type OutlinedSection } from '@/services/report/outline';
@@ -25,6 +25,7 @@ interface ReviewListProps {
 
 export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
   const list = useRef<FlashListRef<ReviewRow>>(null);
+  const drawDistance = useDrawDistance();
   // The state is new after each edit, and so renews what is read from the sheet.
   const state = useStore(editor.state);
   const [chosen, choose] = useState<ReviewFilter>('all');
@@ -62,6 +63,7 @@ export function ReviewList({ audit, editor, attachments }: ReviewListProps) {
           <ReviewFilters attachments={attachments} filter={filter} onChoose={choose} />
         </>
       }
+      drawDistance={drawDistance}
       contentContainerStyle={FOOT}
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
     />

@@ -7,7 +7,7 @@ import { useMemo, useRef, useState } from 'react';
 import { Box, Touchable } from './elements';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
-import { NO_POSITION_KEEPING } from './listOptions';
+import { NO_POSITION_KEEPING, useDrawDistance } from './listOptions';
 import { SearchField } from './SearchField';
 import { SectionHeading } from './SectionHeading';
 import { Text } from './Text';
@@ -56,6 +56,7 @@ export function PickerList({
   emptyMessage = 'There is nothing to choose from yet.',
 }: PickerListProps) {
   const [query, setQuery] = useState('');
+  const drawDistance = useDrawDistance();
   const folded = useMemo(() => items.map(({ label, detail = '' }) => foldForSearch(`${label} ${detail}`)), [items]);
   const matches = searchMatcher(query);
   const rows = query.trim()
@@ -83,6 +84,7 @@ export function PickerList({
           <FlashList
             key={listKey}
             data={rows}
+            drawDistance={drawDistance}
             onScroll={() => (hasScrolled.current = true)}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={NO_POSITION_KEEPING}

@@ -5,8 +5,11 @@ const ROW = '[style^="flex-direction"][style*="position: absolute"]';
 
 /** The row with the focus stays where it is, since moving it would drop the focus. */
 function sortRows(list: Element): void {
-  const rows = [...list.querySelectorAll<HTMLElement>(`:scope > ${ROW}`)];
-  rows.sort((first, second) => first.offsetTop - second.offsetTop || first.offsetLeft - second.offsetLeft);
+  const inPage = [...list.querySelectorAll<HTMLElement>(`:scope > ${ROW}`)];
+  const rows = [...inPage].sort(
+    (first, second) => first.offsetTop - second.offsetTop || first.offsetLeft - second.offsetLeft,
+  );
+  if (rows.every((row, index) => row === inPage[index])) return;
   const focused = rows.findIndex((row) => row.contains(document.activeElement));
   if (focused > 0) list.prepend(...rows.slice(0, focused));
   list.append(...rows.slice(focused + 1));
