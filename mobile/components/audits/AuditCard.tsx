@@ -11,6 +11,7 @@ import type { LocalAudit } from '@/services/store/auditQueries';
 
 import { DueBadge } from './DueBadge';
 import { StatusBadge } from './StatusBadge';
+import { STATUS_LABELS } from './wording';
 
 interface AuditCardProps {
   audit: LocalAudit;
@@ -79,7 +80,8 @@ export function AuditCard({ audit, today, waitingForWifi, onOpen, onDelete }: Au
           <IconButton
             icon={Trash}
             size={18}
-            label={`Delete audit of ${audit.subjectName}`}
+            // One subject can have several audits.
+            label={`Delete audit of ${audit.subjectName}, ${audit.templateName}, ${STATUS_LABELS[status]}`}
             onPress={() => onDelete(audit)}
           />
         </Box>

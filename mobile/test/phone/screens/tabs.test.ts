@@ -38,10 +38,11 @@ test('Audits searches, refreshes on a pull, starts a report and deletes it after
   await goBack();
   await see('In progress · 1');
 
-  await press('Delete audit of North warehouse');
+  const deleteReport = 'Delete audit of North warehouse, Fire safety walk, In progress';
+  await press(deleteReport);
   await see('Delete the audit of North warehouse?');
   await (platform === 'android' ? app.pressBack() : press('Cancel'));
-  await press('Delete audit of North warehouse');
+  await press(deleteReport);
   await press('Delete');
   await app.waitFor(() => expect(app.screen.queryByText('In progress · 1')).not.toBeOnTheScreen());
   expect(app.screen.getByTestId(AUDIT)).toBeOnTheScreen();
