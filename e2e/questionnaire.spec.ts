@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { asUpload, PhotoSheet } from './pages/photoSheet';
 import { Questionnaire } from './pages/questionnaire';
+import { LAYOUTS, setLayout } from './support/access';
 import { expect, test as base } from './support/fixtures';
 import { options, organisationWith, question, template, yesNo } from './support/organisation';
 import { orientedPhoto } from './testImages';
@@ -198,6 +199,29 @@ test('150 options are searched in a sheet, and optional answers can be cleared',
   for (const id of ['clear', 'one', 'some']) await form.button(`Clear Question ${id}`).click();
   await expect(form.progress).toHaveText('0 of 3');
   await expect(form.score).toHaveText('0/5 (0%)');
+});
+
+test('a short drop-down opens within reach of a thumb, and closes on the choice', async ({ page, form, open }) => {
+  await open([question('panel', 'dropdown', { options: options({ Normal: 5, 'A zone is isolated': 2, Fault: 0 }) })]);
+  await form.card('panel').locator('[aria-haspopup]').click();
+  const sheet = page.getByRole('dialog', { name: 'Question panel' });
+  const first = await sheet.getByRole('radio', { name: 'Normal' }).boundingBox();
+  expect(first.y).toBeGreaterThan(page.viewportSize().height / 2);
+
+  await sheet.getByRole('radio', { name: 'A zone is isolated' }).click();
+  await expect(sheet).toBeHidden();
+  await expect(form.card('panel')).toContainText('A zone is isolated');
+  await expect(form.score).toHaveText('2/5 (40%)');
+});
+
+test('turning the device keeps the place in a long checklist', async ({ page, form, open }) => {
+  const wordy = 'Is it in good order, clean, free from damage, clearly labelled and within its inspection date?';
+  await open(many(300, (number) => yesNo(`q${number}`, { label: `Item q${number}: ${wordy} ${wordy}` })));
+  await form.choose('q60', 'Yes');
+  for (const layout of [LAYOUTS.landscape, LAYOUTS.phone, LAYOUTS.tablet, LAYOUTS.phone]) {
+    await setLayout(page, layout);
+    await expect(form.card('q60')).toBeInViewport();
+  }
 });
 
 test.describe('on a German device', () => {

@@ -55,11 +55,13 @@ export class Questionnaire {
     await this.option(questionId, label).click();
   }
 
-  /** For a drop-down. */
+  /** For a drop-down. Only a long one has a search. */
   async pick(questionId: string, label: string) {
     await (await this.scrollTo(questionId)).locator('[aria-haspopup]').click();
     const sheet = this.page.getByRole('dialog');
-    await sheet.getByRole('searchbox').fill(label);
+    await sheet.getByRole('radiogroup').waitFor();
+    const search = sheet.getByRole('searchbox');
+    if (await search.isVisible()) await search.fill(label);
     await sheet.getByRole('radio', { name: label, exact: true }).click();
   }
 

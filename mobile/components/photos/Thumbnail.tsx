@@ -62,6 +62,8 @@ export function Thumbnail({ photo, index, ...tile }: TileProps & { photo: LocalP
           />
         )
       )}
+      {/* A photo of paper would otherwise have no edge on a white card. */}
+      <View pointerEvents="none" className="absolute inset-0 rounded-xl border border-black/10" />
     </Tile>
   );
 }

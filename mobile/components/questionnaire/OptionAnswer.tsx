@@ -6,12 +6,15 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { FieldError } from '@/components/ui/Field';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
 
 import type { AnswerProps } from './answerProps';
 import { answerTone } from './answerTone';
 
 // More would fill several screens, and be quicker to search than to read.
 const MOST_TILES = 24;
+// A drop-down's few options sit at the foot of the screen, where a thumb reaches them.
+const MOST_TILES_IN_SHEET = 8;
 
 export function showsTiles({ type, options }: Question): boolean {
   return (type === 'radio' || type === 'checkbox') && options.length <= MOST_TILES;
@@ -49,10 +52,17 @@ export function TileAnswer({ item: { question }, entry: { value }, error, onChoo
   );
 }
 
-export function ListAnswer({ item: { question }, entry: { value }, error, onChoose }: AnswerProps) {
+export function ListAnswer({ item, entry, error, onChoose }: AnswerProps) {
+  const { question } = item;
+  const { value } = entry;
   const [open, setOpen] = useState(false);
   const ticked = question.type === 'checkbox' ? tickedValues(value) : undefined;
+  const isShort = question.options.length <= MOST_TILES_IN_SHEET;
   const close = () => setOpen(false);
+  const choose = (chosen: AnswerValue) => {
+    onChoose(chosen);
+    if (!ticked) close();
+  };
   return (
     <>
       <SelectField
@@ -64,7 +74,12 @@ export function ListAnswer({ item: { question }, entry: { value }, error, onChoo
         onPress={() => setOpen(true)}
         onClear={question.mandatory ? undefined : () => onChoose(null)}
       />
-      {open && (
+      {open && isShort && (
+        <Sheet visible title={question.label} onClose={close}>
+          <TileAnswer item={item} entry={entry} error={undefined} onChoose={choose} />
+        </Sheet>
+      )}
+      {open && !isShort && (
         <PickerSheet
           visible
           title={question.label}
@@ -73,10 +88,7 @@ export function ListAnswer({ item: { question }, entry: { value }, error, onChoo
           items={question.options.map((option) => ({ key: option.value, label: option.label }))}
           selectedKey={typeof value === 'string' ? value : null}
           tickedKeys={ticked}
-          onSelect={(pressed) => {
-            onChoose(afterPress(question, value, pressed));
-            if (!ticked) close();
-          }}
+          onSelect={(pressed) => choose(afterPress(question, value, pressed))}
           onClose={close}
           footer={ticked && <Button label="Done" className="grow" onPress={close} />}
         />
