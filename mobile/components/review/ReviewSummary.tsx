@@ -9,6 +9,7 @@ import {
 } from '@site-audit/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
+import { useStore } from 'zustand';
 
 import { DueBadge } from '@/components/audits/DueBadge';
 import { StatusBadge } from '@/components/audits/StatusBadge';
@@ -37,12 +38,14 @@ interface ReviewSummaryProps {
 
 export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps) {
   const navigation = useAppNavigation();
-  const { clock } = useWorkspace().device;
+  const { device, photos } = useWorkspace();
+  const incoming = useStore(photos.state, (state) => state.incoming.filter((each) => each.auditId === audit.id).length);
   const saveState = useSaveState(audit.id);
   const kind = [SUBJECT_TYPE_LABELS[audit.subjectType], audit.subjectReference].filter(Boolean).join(' · ');
   const counts = [
     `${formatCount(tally.answered)} of ${formatCount(tally.visible)} answered`,
     countOf(attachments.photos.length, 'photo'),
+    ...(incoming > 0 ? [`${formatCount(incoming)} more not saved yet`] : []),
     countOf(attachments.actions.length, 'action'),
     ...(attachments.drafts.length > 0 ? [countOf(attachments.drafts.length, 'draft')] : []),
   ];
@@ -58,7 +61,7 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
           {audit.status === 'synced' && <Badge label="Read-only" icon={Lock} />}
           {audit.origin === 'withdrawn' && <Badge label="No longer assigned" tone="warning" />}
           <Box className="ml-auto max-w-full">
-            <DueBadge audit={audit} today={localDay(clock.now())} />
+            <DueBadge audit={audit} today={localDay(device.clock.now())} />
           </Box>
         </Box>
         <Box className="gap-0.5">

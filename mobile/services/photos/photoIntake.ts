@@ -69,9 +69,10 @@ export class PhotoIntake {
   add(target: PhotoTarget, temporaryUris: string[], source: PhotoSource = 'library'): Promise<void> {
     return this.track(target.auditId, async () => {
       const admitted = await this.admit(target, temporaryUris, source);
+      this.publish(Array<Setback>(temporaryUris.length - admitted.length).fill('leftOut'));
       // Ahead of the queue, so that a shot is safe while it waits. What fails here is tried again in its turn.
       if (admitted.length > 0) await this.steps.secure(admitted).catch(() => this.markFailed(admitted));
-      await this.process(admitted, Array<Setback>(temporaryUris.length - admitted.length).fill('leftOut'));
+      await this.process(admitted);
     });
   }
 
@@ -89,6 +90,10 @@ export class PhotoIntake {
     const { setbacks } = this.state.getState();
     if (setbacks.length > 0) this.state.setState({ setbacks: [] });
     return setbacks;
+  }
+
+  private publish(news: Setback[]): void {
+    if (news.length > 0) this.state.setState(({ setbacks }) => ({ setbacks: [...setbacks, ...news] }));
   }
 
   private track(auditId: string | null, work: () => Promise<void>): Promise<void> {
@@ -117,11 +122,10 @@ export class PhotoIntake {
     });
   }
 
-  /** The setbacks of one batch are published together, so that they make one message. */
-  private async process(photos: IncomingPhoto[], earlier: Setback[] = []): Promise<void> {
+  /** The refusals of one batch are published together, so that they make one message. */
+  private async process(photos: IncomingPhoto[]): Promise<void> {
     const refusals = await Promise.all(photos.map(({ id }) => this.exclusively(() => this.attempt(id))));
-    const news = [...earlier, ...refusals.filter((refusal) => refusal !== null && refusal !== 'auditDeleted')];
-    if (news.length > 0) this.state.setState(({ setbacks }) => ({ setbacks: [...setbacks, ...news] }));
+    this.publish(refusals.filter((refusal) => refusal !== null && refusal !== 'auditDeleted'));
     this.cancelRetry?.();
     if (this.failed().length === 0) return;
     this.cancelRetry = this.device.clock.after(RETRY_MILLISECONDS, () => void this.process(this.failed()));

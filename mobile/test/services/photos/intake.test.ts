@@ -41,6 +41,14 @@ describe('adding', () => {
     expect(workspace.photos.takeSetbacks()).toEqual(['leftOut', 'leftOut', 'leftOut']);
   });
 
+  test('what is left out is reported before the rest is processed', async () => {
+    const { workspace, shots } = await start();
+    let waitingThen: number | undefined;
+    workspace.photos.state.subscribe(({ setbacks, incoming }) => setbacks[0] && (waitingThen ??= incoming.length));
+    await workspace.photos.add(TARGET, await shots(21));
+    expect(waitingThen).toBe(20);
+  });
+
   test('a file that is no image is reported once, and the rest of the selection goes on', async () => {
     const { auditor, workspace, shots, notAnImage, files } = await start();
     await workspace.photos.add(TARGET, [notAnImage(), ...(await shots(2))]);
