@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { Questionnaire } from './pages/questionnaire';
 import { ReviewPage } from './pages/review';
-import { expect, test } from './support/fixtures';
+import { expect, SAMPLE_SIGN_IN, test } from './support/fixtures';
 import { auditId, organisationWith, template, yesNo } from './support/organisation';
 
 const WALK = template(['a', 'b', 'c', 'd'].map((id) => yesNo(id)));
@@ -84,4 +84,16 @@ test('the audit last worked on, and how its sync went, are in sight at the top o
   await tabs.tab('Audits').tap();
   await expect(page.getByTestId('latest-audit')).toContainText(/North warehouse.*Synced/);
   await expect(tabs.button('See why')).toHaveCount(0);
+});
+
+test('a logo that failed to download is named until a refresh brings it', async ({ page, serve, tabs }) => {
+  const server = await serve();
+  await server.setFault({ fault: 500, path: '/organisation/logo' });
+  await tabs.signIn(server.url, SAMPLE_SIGN_IN);
+  const readiness = page.getByTestId('offline-readiness');
+  await expect(page.getByText('The refresh didn’t finish.')).toBeVisible();
+  await expect(readiness).toContainText('without the PDF’s logo');
+  await server.setFault({ fault: null });
+  await tabs.button('Refresh').click();
+  await expect(readiness).not.toContainText('logo');
 });

@@ -18,7 +18,7 @@ function ConnectionBanner() {
     const action = { label: 'Sign in', onPress: () => sync.promptSignIn() };
     return <Banner strip tone="warning" message="Your session has ended. You can keep working." action={action} />;
   }
-  return failure && <Banner strip tone="warning" message={`The lists weren’t refreshed. ${describeError(failure)}`} />;
+  return failure && <Banner strip tone="warning" message={`The refresh didn’t finish. ${describeError(failure)}`} />;
 }
 
 export function ListBanners() {

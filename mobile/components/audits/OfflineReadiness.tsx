@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useWorkspace } from '@/hooks/useSession';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { readAccountTimes } from '@/services/store/accounts';
+import { readLogoState } from '@/services/store/downloads';
 import type { Scope } from '@/services/store/store';
 import { listTemplateChoices } from '@/services/store/templates';
 
@@ -14,7 +15,7 @@ import { describeMoment } from './wording';
 
 async function readReadiness(scope: Scope) {
   const checklists = (await listTemplateChoices(scope)).filter((template) => !template.problem).length;
-  return { checklists, ...(await readAccountTimes(scope)) };
+  return { checklists, logo: await readLogoState(scope), ...(await readAccountTimes(scope)) };
 }
 
 interface OfflineReadinessProps {
@@ -26,8 +27,9 @@ interface OfflineReadinessProps {
 export function OfflineReadiness({ audits, onRefresh }: OfflineReadinessProps) {
   const { clock } = useWorkspace().device;
   const { data } = useStoreQuery(['readiness'], readReadiness);
+  const lacking = data?.logo.isHeld ? '' : ', without the PDF’s logo';
   const summary = data?.lastRefreshAt
-    ? `Ready offline: ${countOf(audits, 'audit')}, ${countOf(data.checklists, 'checklist')}\nRefreshed ${describeMoment(data.lastRefreshAt, clock.now())}`
+    ? `Ready offline: ${countOf(audits, 'audit')}, ${countOf(data.checklists, 'checklist')}\nRefreshed ${describeMoment(data.lastRefreshAt, clock.now())}${lacking}`
     : 'Nothing is downloaded for offline work yet.';
   return (
     <View className="flex-row items-center gap-2 py-1">

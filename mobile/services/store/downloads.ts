@@ -43,6 +43,12 @@ export async function saveDownload<Name extends DownloadName>(
   await run(sql`REPLACE INTO downloads VALUES (${account}, ${name}, ${etag}, ${JSON.stringify(body)})`);
 }
 
+/** `isHeld` is false from when the organisation's logo changes until the new one is downloaded. */
+export async function readLogoState(scope: Scope): Promise<{ wanted: string | null; isHeld: boolean }> {
+  const wanted = (await readDownload(scope, 'organisation'))?.pdfStyle.logoUrl ?? null;
+  return { wanted, isHeld: wanted === (await readDownload(scope, 'logo')) };
+}
+
 export async function listSubjects(scope: Scope): Promise<Subject[]> {
   return (await readDownload(scope, 'subjects')) ?? [];
 }

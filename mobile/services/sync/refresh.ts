@@ -3,7 +3,7 @@ import { logoPath } from '../photos/photoFiles';
 import type { FileStore } from '../ports';
 import { recordRefreshTime } from '../store/accounts';
 import { reconcileAssignments } from '../store/assignments';
-import { readDownload, readEtags, saveDownload } from '../store/downloads';
+import { readEtags, readLogoState, saveDownload } from '../store/downloads';
 import type { Store, Topic } from '../store/store';
 import { dropUnusedTemplates, holdsUnusableTemplate, saveTemplates } from '../store/templates';
 
@@ -38,11 +38,8 @@ async function refreshLists(store: Store, api: Api, isInUse: (auditId: string) =
 }
 
 async function refreshLogo(store: Store, api: Api, files: FileStore): Promise<void> {
-  const [organisation, held] = await store.read((scope) =>
-    Promise.all([readDownload(scope, 'organisation'), readDownload(scope, 'logo')]),
-  );
-  const wanted = organisation?.pdfStyle.logoUrl ?? null;
-  if (wanted === held) return;
+  const { wanted, isHeld } = await store.read(readLogoState);
+  if (isHeld) return;
   if (wanted) await files.write(logoPath(store), await api.getLogo());
   else await files.remove(logoPath(store));
   await store.write((scope) => saveDownload(scope, 'logo', wanted), ['catalogue']);

@@ -28,7 +28,7 @@ test('Audits searches, refreshes on a pull, starts a report and deletes it after
   await server.setFault({ fault: 500, path: '/audits', times: 1 });
   const { RefreshControl } = jest.requireActual('react-native');
   app.fireEvent(app.screen.UNSAFE_getByType(RefreshControl), 'refresh');
-  await see(/The lists weren’t refreshed/);
+  await see(/The refresh didn’t finish/);
 
   await press('New report');
   await press(/Fire safety walk/, 'radio');
