@@ -211,7 +211,7 @@ test('an ended session prompts at sync, and the queue resumes', async ({
   await expect(page.getByText('Your session has ended')).toHaveCount(0);
 });
 
-test('a refused report is copied to a new one', async ({ context, start, tabs, form, prepareOffline }) => {
+test('a refused report is copied to a new one', async ({ page, context, start, tabs, form, prepareOffline }) => {
   const server = await start(organisationWith(CHECKLIST));
   await prepareOffline();
   await server.setFault({ fault: 409, path: '/audits/' });
@@ -222,4 +222,6 @@ test('a refused report is copied to a new one', async ({ context, start, tabs, f
   await form.back();
   await tabs.tab('Audits').click();
   await expect(tabs.audit()).toContainText('Copied to a new report');
+  await tabs.audit().click();
+  await expect(page.getByText('No e-mail is sent from this report')).toBeAttached();
 });

@@ -101,6 +101,46 @@ test('a draft survives a reload, and can be relinked, assigned among 5,000, edit
   await expect(row).toHaveCount(0);
 });
 
+test('Mark ready leads to an action whose assignee has left, and freeing space owns up to a draft', async ({
+  page,
+  start,
+  tabs,
+}) => {
+  const { questions, action, review } = screens(page);
+  const server = await start(organisation());
+  await tabs.openAudit();
+  await questions.addAction('a');
+  await action.save({ dueDate: '2099-01-14', assignee: 'Warehouse lead' });
+  await expect(questions.card('a')).toContainText('due 14 January 2099');
+  await questions.addAction('b');
+  await action.fill({ title: 'Half a thought' });
+  await action.button('Back').click();
+  await questions.back();
+
+  await page.context().route('**/users', async (route) => {
+    const { authorization } = route.request().headers();
+    const users = await (await route.fetch({ headers: { authorization } })).json();
+    await route.fulfill({ json: users.filter(({ displayName }) => displayName !== 'Warehouse lead') });
+  });
+  await Promise.all([page.waitForResponse('**/users'), tabs.button('Refresh').click()]);
+  await tabs.openAudit();
+  await questions.complete();
+  await review.button('Mark ready').click();
+  const sheet = page.getByRole('dialog', { name: '2 actions are not finished' });
+  await sheet.getByRole('button', { name: /Needs a new assignee/ }).click();
+  await action.save({ assignee: 'Site auditor' });
+  await review.button('Mark ready').click();
+  await expect(page.getByRole('dialog', { name: '1 action is not finished' })).toContainText('Half a thought');
+  await review.button('Mark ready anyway').click();
+  await review.button('Sync now').click();
+  await expect.poll(server.emails).toMatchObject([{ to: 'auditor@example.com' }]);
+
+  await review.back();
+  await tabs.tab('Settings').click();
+  await tabs.button('Remove 1 synced audit').click();
+  await expect(page.getByText('This also deletes 1 draft action that the server never got.')).toBeVisible();
+});
+
 for (const [timezoneId, offset] of [
   ['Pacific/Pago_Pago', '-11:00'],
   ['Pacific/Kiritimati', '+14:00'],

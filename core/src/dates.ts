@@ -43,3 +43,8 @@ const DAY_PATTERNS = { long: 'd MMMM yyyy', weekday: 'EEE d MMM yyyy', short: 'd
 export function formatDay(day: string, style: keyof typeof DAY_PATTERNS = 'long'): string {
   return format(startOfLocalDay(day), DAY_PATTERNS[style]);
 }
+
+/** Without the year only when it is this one, so that a mistyped year shows. */
+export function formatDayBriefly(day: string, today: string): string {
+  return formatDay(day, day.startsWith(today.slice(0, 4)) ? 'short' : 'long');
+}

@@ -57,7 +57,7 @@ export function ActionDetails({ action, status }: { action: LocalAction; status:
 export function DraftDetails({ draft, status }: { draft: StoredDraft; status: AuditStatus }) {
   const open = useOpenAction();
   const discard = useDiscardDraft();
-  const title = draftTitle(draft);
+  const title = draftTitle(draft.fields);
   return (
     <Frame id={draft.id}>
       <Badge label="Draft" tone="warning" icon={Pencil} className="self-start" />

@@ -1,10 +1,11 @@
-import { formatDay, isEditable, PRIORITY_LABELS, type AuditStatus } from '@site-audit/core';
+import { formatDayBriefly, isEditable, PRIORITY_LABELS, type AuditStatus } from '@site-audit/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/elements';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
 import type { ActionDraft } from '@/services/store/actionDrafts';
 import type { ActionKey, LocalAction } from '@/services/store/actions';
 
@@ -14,7 +15,7 @@ import { draftTitle, UNSAVED_CHANGES } from './wording';
 
 export function ActionRow({ action, status }: { action: LocalAction; status: AuditStatus }) {
   const priority = PRIORITY_LABELS[action.priority];
-  const due = formatDay(action.dueDate, 'short');
+  const due = formatDayBriefly(action.dueDate, useToday());
   const plan = `${action.assigneeName} · due ${due}`;
   const note = action.hasDraft ? UNSAVED_CHANGES : undefined;
   return (
@@ -40,7 +41,7 @@ export function ActionRow({ action, status }: { action: LocalAction; status: Aud
 }
 
 export function DraftRow({ draft, status }: { draft: ActionDraft; status: AuditStatus }) {
-  const title = draftTitle(draft);
+  const title = draftTitle(draft.fields);
   return (
     <Row target={draft} status={status} label={`Draft action: ${title}`}>
       <Badge label="Draft action" icon={Pencil} />

@@ -8,9 +8,10 @@ import { EmailFailure } from './EmailFailure';
 import { IconLine } from './IconLine';
 
 export function EmailState({ action }: { action: LocalAction }) {
-  const { notifyState, notifyReason, syncError, dismissed } = action;
+  const { notifyState, notifyReason, syncError, dismissed, queued } = action;
   if (notifyState === 'sent') return <IconLine icon={MailCheck} tone="success" text="E-mail sent" />;
   if (notifyState === 'pending') {
+    if (!queued) return <IconLine icon={MailX} text="No e-mail is sent from this report" />;
     const text = syncError ? `E-mail waiting for sync. ${syncError}` : 'E-mail waiting for sync';
     return <IconLine icon={Mail} tone={syncError ? 'warning' : 'muted'} text={text} />;
   }

@@ -22,7 +22,8 @@ interface AuditCardProps {
 }
 
 function notesOn(audit: LocalAudit, waitingForWifi: boolean): [Tone, string][] {
-  const { status, unsentActions, failedEmails } = audit;
+  const { status, refusedActions, failedEmails } = audit;
+  const waitingActions = audit.unsentActions - refusedActions;
   const notes: [Tone, string | false | null][] = [
     ['danger', audit.problem],
     ['danger', status === 'failed' && audit.syncError],
@@ -33,7 +34,8 @@ function notesOn(audit: LocalAudit, waitingForWifi: boolean): [Tone, string][] {
       audit.origin === 'withdrawn' && status !== 'synced' && 'No longer assigned to you. It can still be sent.',
     ],
     ['warning', audit.outranked && 'Another submission of this audit stands'],
-    ['warning', status === 'synced' && unsentActions > 0 && `${countOf(unsentActions, 'action')} not sent yet`],
+    ['warning', status === 'synced' && waitingActions > 0 && `${countOf(waitingActions, 'action')} not sent yet`],
+    ['danger', refusedActions > 0 && `The server refused ${countOf(refusedActions, 'action')}`],
     ['danger', failedEmails > 0 && `${countOf(failedEmails, 'assignment e-mail')} failed`],
   ];
   return notes.filter((note): note is [Tone, string] => Boolean(note[1]));

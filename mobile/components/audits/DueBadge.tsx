@@ -1,4 +1,4 @@
-import { formatDay, isEditable } from '@site-audit/core';
+import { formatDayBriefly, isEditable } from '@site-audit/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 
 import { Badge } from '@/components/ui/Badge';
@@ -6,7 +6,7 @@ import type { LocalAudit } from '@/services/store/auditQueries';
 
 export function DueBadge({ audit: { dueDate, status }, today }: { audit: LocalAudit; today: string }) {
   if (!dueDate) return null;
-  const day = formatDay(dueDate, dueDate.startsWith(today.slice(0, 4)) ? 'short' : 'long');
+  const day = formatDayBriefly(dueDate, today);
   const overdue = dueDate < today && isEditable(status);
   return (
     <Badge icon={Calendar} tone={overdue ? 'danger' : 'neutral'} label={overdue ? `Overdue · ${day}` : `Due ${day}`} />

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { reopen } from '@/services/editing/auditCommands';
 import type { LocalAudit } from '@/services/store/auditQueries';
 
-import { DraftsSheet } from './DraftsSheet';
+import { UnfinishedSheet } from './UnfinishedSheet';
 import { useMarkReady } from './useMarkReady';
 
 const WIDTH = 'grow md:min-w-48 md:grow-0';
@@ -18,7 +18,7 @@ const WIDTH = 'grow md:min-w-48 md:grow-0';
 export function ReviewBar({ audit: { id: auditId, status } }: { audit: LocalAudit }) {
   const navigation = useAppNavigation();
   const run = useCommand();
-  const { mark, busy, drafts, dismissDrafts } = useMarkReady(auditId);
+  const { mark, busy, unfinished, dismiss } = useMarkReady(auditId);
   const editable = isEditable(status);
   const edit = async () => {
     if (await run((workspace) => reopen(workspace, auditId))) navigation.popTo('Questionnaire', { auditId });
@@ -38,7 +38,7 @@ export function ReviewBar({ audit: { id: auditId, status } }: { audit: LocalAudi
         className={WIDTH}
       />
       {editable && <Button label="Mark ready" icon={Lock} busy={busy} onPress={() => mark()} className={WIDTH} />}
-      <DraftsSheet drafts={drafts} onGoOn={() => mark({ despiteDrafts: true })} onClose={dismissDrafts} />
+      <UnfinishedSheet actions={unfinished} onGoOn={() => mark({ anyway: true })} onClose={dismiss} />
     </BottomBar>
   );
 }

@@ -5,14 +5,14 @@ import { useToast } from '@/components/context/ToastContext';
 import { useCommand } from '@/components/context/useCommand';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { markReady } from '@/services/editing/auditCommands';
-import { listDrafts, type StoredDraft } from '@/services/store/actionDrafts';
+import { listUnfinishedActions, type UnfinishedAction } from '@/services/editing/unfinishedActions';
 
-/** Mark ready, which first stops at any action drafts: they are in `drafts` until the auditor decides. */
+/** Mark ready, which first stops at any unfinished actions: they are in `unfinished` until the auditor decides. */
 export function useMarkReady(auditId: string) {
   const navigation = useAppNavigation();
   const run = useCommand();
   const toast = useToast();
-  const [drafts, setDrafts] = useState<StoredDraft[]>([]);
+  const [unfinished, setUnfinished] = useState<UnfinishedAction[]>([]);
   const [busy, setBusy] = useState(false);
 
   const dropQuestionnaire = () =>
@@ -21,23 +21,23 @@ export function useMarkReady(auditId: string) {
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
 
-  async function mark({ despiteDrafts = false } = {}) {
-    setDrafts([]);
+  async function mark({ anyway = false } = {}) {
+    setUnfinished([]);
     setBusy(true);
     // An Undo still on offer would change an answer after the lock.
     toast(null);
     await run(async (workspace) => {
       await workspace.photos.flush(auditId);
       await workspace.autosave.flush(auditId);
-      const unfinished = despiteDrafts ? [] : await workspace.store.read((scope) => listDrafts(scope, auditId));
+      const found = anyway ? [] : await workspace.store.read((scope) => listUnfinishedActions(scope, auditId));
       // Photos can take a while. An auditor who has left meanwhile may be editing again, and nothing holds the sync.
       if (!navigation.isFocused()) return;
-      if (unfinished.length > 0) return setDrafts(unfinished);
+      if (found.length > 0) return setUnfinished(found);
       await markReady(workspace, auditId);
       dropQuestionnaire();
     });
     setBusy(false);
   }
 
-  return { mark, busy, drafts, dismissDrafts: () => setDrafts([]) };
+  return { mark, busy, unfinished, dismiss: () => setUnfinished([]) };
 }

@@ -11,8 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { useWorkspace } from '@/hooks/useSession';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { readStorageUse } from '@/services/account/storageUse';
-import { isFullySynced, removeSyncedAudits } from '@/services/editing/auditCommands';
-import { listAudits } from '@/services/store/auditQueries';
+import { countSyncedDrafts, listFullySynced, removeSyncedAudits } from '@/services/editing/auditCommands';
 
 import { SettingRow } from './SettingRow';
 
@@ -26,16 +25,14 @@ export function StorageCard() {
     enabled: useIsFocused(),
     networkMode: 'always',
   });
-  const { data: removable = 0 } = useStoreQuery(
-    ['removable'],
-    async (scope) => (await listAudits(scope)).filter(isFullySynced).length,
-  );
+  const { data: removable = 0 } = useStoreQuery(['removable'], async (scope) => (await listFullySynced(scope)).length);
 
   const remove = async () => {
+    const drafts = await workspace.store.read(countSyncedDrafts);
+    const loss = drafts > 0 ? ` This also deletes ${countOf(drafts, 'draft action')} that the server never got.` : '';
     const confirmed = await confirm({
       title: `Remove ${countOf(removable, 'synced audit')} from this device?`,
-      message:
-        'The server keeps the answers, photos and actions. You will no longer be able to open or share them here.',
+      message: `The server keeps the answers, photos and actions. You will no longer be able to open or share them here.${loss}`,
       confirmLabel: 'Remove',
       destructive: true,
     });

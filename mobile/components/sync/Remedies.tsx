@@ -10,6 +10,7 @@ import { useCommand } from '@/components/context/useCommand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useWorkspace } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSync';
+import { retrySending } from '@/services/editing/auditCommands';
 import { isCopyable } from '@/services/editing/copyReport';
 import type { QueuedAudit } from '@/services/store/queuedAudits';
 import type { Wait } from '@/services/sync/waiting';
@@ -28,7 +29,7 @@ function useRemedies(queued: QueuedAudit, wait: Wait | null): ButtonProps[] {
   const failed = failureOf(queued) !== null || wait.reason === 'storage';
   const send = () => {
     if (offline) toast({ message: TAPPED_OFFLINE });
-    return run(() => sync.retry(id));
+    return run((workspace) => retrySending(workspace, id));
   };
   const choices: (ButtonProps | false)[] = [
     wait.reason === 'signIn' && { label: 'Sign in', icon: LogIn, onPress: () => sync.promptSignIn() },

@@ -22,7 +22,7 @@ export function failureOf({ audit, items }: QueuedAudit): string | null {
 function retryAdvice({ audit, items }: QueuedAudit): string {
   if (items.some((item) => item.attempts >= LIMITS.syncAttempts))
     return `Stopped after ${LIMITS.syncAttempts} attempts.`;
-  if (audit.status === 'synced') return 'The action can be corrected or discarded in its report.';
+  if (audit.status === 'synced') return 'The action can be corrected or discarded.';
   return audit.refused ? 'Your work is safe on this device.' : '';
 }
 

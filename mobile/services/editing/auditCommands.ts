@@ -3,12 +3,15 @@ import { countOf, type Subject } from '@site-audit/core';
 import type { Workspace } from '../account/workspace';
 import { AppError } from '../errors';
 import { removePhotoFiles } from '../photos/photoFiles';
+import { listDrafts } from '../store/actionDrafts';
+import { listActions } from '../store/actions';
 import { deleteAuditRows, lockAudit, planAudits, readDeletableAudit, unlockAudit } from '../store/auditChanges';
 import { listAudits, readAudit, type LocalAudit } from '../store/auditQueries';
 import { listPhotos, type LocalPhoto } from '../store/photos';
 import { restoreOriginal } from '../store/replacement';
 import type { Scope } from '../store/store';
 import type { TemplateVersion } from '../store/templates';
+import { readCurrentDrafts } from './actionDrafting';
 import { readAnswerSheet } from './openAudits';
 
 /** Resolves to the new audit's id. */
@@ -39,6 +42,15 @@ export async function reopen({ store }: Workspace, auditId: string): Promise<voi
   if (!reopened) throw new AppError('This report has started to sync, so it can’t be reopened.');
 }
 
+/** Stops at a half-made correction, because the old wording would be e-mailed and can't be recalled. */
+export async function retrySending(workspace: Workspace, auditId: string): Promise<void> {
+  const drafted = new Set((await readCurrentDrafts(workspace, auditId)).map((draft) => draft.id));
+  const actions = await workspace.store.read((scope) => listActions(scope, auditId));
+  const underCorrection = actions.find(({ id, refused }) => refused && drafted.has(id));
+  if (underCorrection) throw new AppError(`Save or discard your changes to “${underCorrection.title}” first.`);
+  await workspace.sync.retry(auditId);
+}
+
 async function deleteWithPhotos(
   { store, device, openAudits }: Workspace,
   choose: (scope: Scope) => Promise<LocalAudit[]>,
@@ -64,12 +76,21 @@ export async function deleteAudit(workspace: Workspace, auditId: string): Promis
   });
 }
 
-/** Nothing of it is queued, and no e-mail warning would vanish with it. */
-export function isFullySynced(audit: LocalAudit): boolean {
-  return audit.status === 'synced' && audit.unsentActions === 0 && audit.failedEmails === 0;
+/** Nothing of them is queued, and no e-mail warning would vanish with them. */
+export async function listFullySynced(scope: Scope): Promise<LocalAudit[]> {
+  return (await listAudits(scope)).filter(
+    (audit) => audit.status === 'synced' && audit.unsentActions === 0 && audit.failedEmails === 0,
+  );
+}
+
+/** Drafts are never sent, so they are all that `removeSyncedAudits` deletes for good. */
+export async function countSyncedDrafts(scope: Scope): Promise<number> {
+  let count = 0;
+  for (const { id } of await listFullySynced(scope)) count += (await listDrafts(scope, id)).length;
+  return count;
 }
 
 /** Resolves to how many audits left the device. */
 export function removeSyncedAudits(workspace: Workspace): Promise<number> {
-  return deleteWithPhotos(workspace, async (scope) => (await listAudits(scope)).filter(isFullySynced));
+  return deleteWithPhotos(workspace, listFullySynced);
 }

@@ -30,6 +30,8 @@ export interface LocalAudit extends Required<Omit<Audit, 'assignedTo'>>, Tally {
   /** Why it can't be opened, if it can't. */
   problem: string | null;
   unsentActions: number;
+  /** Of the unsent ones. */
+  refusedActions: number;
   failedEmails: number;
 }
 
@@ -43,6 +45,8 @@ async function selectAudits({ all, account }: Scope, filter: Sql): Promise<Local
         ELSE templates.problem END AS problem,
       (SELECT COUNT(*) FROM syncItems WHERE account = audits.account AND auditId = audits.id
         AND kind = 'action') AS unsentActions,
+      (SELECT COUNT(*) FROM actions WHERE account = audits.account AND auditId = audits.id
+        AND actions.refused) AS refusedActions,
       (SELECT COUNT(*) FROM actions WHERE account = audits.account AND auditId = audits.id
         AND notifyState = 'failed' AND NOT dismissed) AS failedEmails
     FROM audits LEFT JOIN templates

@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@site-audit/core';
+import { formatDay, formatDayBriefly, localDay } from '@site-audit/core';
 import { addDays } from 'date-fns/addDays';
 
 import { template, yesNo } from '../../../../e2e/support/organisation';
@@ -43,10 +43,11 @@ test('errors buzz and stand by their fields, and a picked date survives a kill',
   app.fireEvent.press(save);
   await formClosed();
   await button('Action · 1');
-  await button(`Action: Move the pallets, Medium priority, Warehouse lead · due ${formatDay(localDay(due), 'short')}`);
+  const day = formatDayBriefly(localDay(due), localDay(new Date()));
+  await button(`Action: Move the pallets, Medium priority, Warehouse lead · due ${day}`);
 });
 
-test('a refused action is corrected from Review, and the correction survives a kill', async () => {
+test('a refused action is corrected from Review, and the correction survives a kill and holds up Retry', async () => {
   await press('Warehouse lead');
   await press('Save');
   await formClosed();
@@ -59,8 +60,11 @@ test('a refused action is corrected from Review, and the correction survives a k
   await expectText('save-state', 'Saved');
 
   await relaunch();
+  await see('The server refused 1 action');
   await openAudit();
   await see('Unsaved changes');
+  await press('Retry');
+  await see('Save or discard your changes to “Follow up: Question a” first.');
   await press(/^Correct action:/);
   await press('Save');
   await formClosed();

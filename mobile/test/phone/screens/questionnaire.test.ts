@@ -1,4 +1,4 @@
-import { question, template, yesNo } from '../../../../e2e/support/organisation';
+import { options, question, template, yesNo } from '../../../../e2e/support/organisation';
 import { phone } from '../phone';
 import { app, expectText, openAudit, press, relaunch, see, startAudit } from './auditor';
 
@@ -6,6 +6,7 @@ const CHECKLIST = template([
   yesNo('clear', { mandatory: true }),
   question('why', 'text', { showIf: { questionId: 'clear', equals: 'No' } }),
   question('load', 'number'),
+  question('weather', 'dropdown', { options: options({ Dry: 0, Showers: 0 }) }),
 ]);
 
 const field = (id: string) => app.screen.findByLabelText(`Question ${id}`);
@@ -30,6 +31,13 @@ test('Complete points out what is missing, Undo restores what was cleared, and a
   await relaunch();
   await openAudit();
   expect(await field('why')).toHaveDisplayValue('Pallets stacked');
+});
+
+test('a drop-down closes on the choice and shows it', async () => {
+  await press(/^Question weather/);
+  await press('Showers', 'radio');
+  await app.screen.findByRole('button', { name: 'Question weather: Showers' });
+  expect(app.screen.queryByRole('radio', { name: 'Dry' })).toBeNull();
 });
 
 test('a number can be negative, a refused one says why, and a full disk shows until there is room', async () => {

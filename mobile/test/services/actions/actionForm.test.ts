@@ -6,6 +6,7 @@ import { discardDraft } from '../../../services/editing/actionDrafting';
 import { readAssignees } from '../../../services/editing/assignees';
 import { markReady, reopen } from '../../../services/editing/auditCommands';
 import { openAction } from '../../../services/editing/openAction';
+import { listUnfinishedActions } from '../../../services/editing/unfinishedActions';
 import { listDrafts } from '../../../services/store/actionDrafts';
 import { ASSIGNED_ID as auditId, DAY, fates, organisationFile, signedIn } from '../support';
 
@@ -152,11 +153,14 @@ describe('assignees', () => {
     expect(await suggested()).toEqual(['lead', 'second', 'auditor']);
   });
 
-  it('who have left are named, and no longer offered', async () => {
+  it('who have left are named, pointed out before Mark ready, and no longer offered', async () => {
     const { open, assignees, auditor, server, workspace } = await setUp();
     const { id } = await auditor.addAction(auditId);
+    const unfinished = () => workspace.store.read((scope) => listUnfinishedActions(scope, auditId));
+    expect(await unfinished()).toEqual([]);
     await server.update({ users: [{ ...organisationFile().users[2], active: false }] });
     await workspace.refresh();
+    expect(await unfinished()).toMatchObject([{ id, reason: 'assigneeLeft' }]);
     expect((await assignees()).recentIds).toEqual([]);
     expect((await (await open({ actionId: id })).errors()).assigneeId).toMatch(/^Warehouse lead is no longer in/);
   });
