@@ -63,13 +63,14 @@ test('each of the eight orientations is upright in the thumbnail, the PDF and th
   expect(await Promise.all(sent.map(describeImage))).toEqual(upright(2048, 1365));
 });
 
-test('shots and picks stop at 20, and a message says what was left out', async ({ page }) => {
+test('shots and picks stop at 20, and one message says what was left out', async ({ page }) => {
   const sheet = new PhotoSheet(page);
   await sheet.takePhotos(2);
   const photo = asUpload(await orientedPhoto(1, 300, 200));
-  await sheet.choose([asUpload(Buffer.from('Meeting notes'), 'notes.jpg'), ...Array(19).fill(photo)]);
-  await expect(page.getByText(/^2 photos were left out\./)).toBeVisible();
-  await expect(page.getByText('1 file could not be read as an image')).toBeVisible();
+  await sheet.choose(Array(16).fill(photo));
+  await expect(sheet.thumbnails).toHaveCount(18);
+  await sheet.choose([asUpload(Buffer.from('Meeting notes'), 'notes.jpg'), ...Array(3).fill(photo)]);
+  await expect(page.getByText(/^2 photos were left out\..* 1 file could not be read as an image/)).toBeVisible();
   await expect(sheet.thumbnails).toHaveCount(19);
   await sheet.takePhotos(1);
   await expect(sheet.dialog.getByRole('button', { name: 'Library' })).toBeDisabled();
