@@ -1,12 +1,4 @@
-import {
-  countOf,
-  formatCount,
-  formatScore,
-  isEditable,
-  localDay,
-  SUBJECT_TYPE_LABELS,
-  type Tally,
-} from '@site-audit/core';
+import { countOf, formatCount, formatScore, isEditable, SUBJECT_TYPE_LABELS, type Tally } from '@site-audit/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import { useStore } from 'zustand';
@@ -25,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSaveState } from '@/hooks/useSaveState';
 import { useWorkspace } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
 import type { Attachments } from '@/services/store/attachments';
 import type { LocalAudit } from '@/services/store/auditQueries';
 
@@ -38,7 +31,8 @@ interface ReviewSummaryProps {
 
 export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps) {
   const navigation = useAppNavigation();
-  const { device, photos } = useWorkspace();
+  const today = useToday();
+  const { photos } = useWorkspace();
   const incoming = useStore(photos.state, (state) => state.incoming.filter((each) => each.auditId === audit.id).length);
   const saveState = useSaveState(audit.id);
   const kind = [SUBJECT_TYPE_LABELS[audit.subjectType], audit.subjectReference].filter(Boolean).join(' · ');
@@ -61,7 +55,7 @@ export function ReviewSummary({ audit, tally, attachments }: ReviewSummaryProps)
           {audit.status === 'synced' && <Badge label="Read-only" icon={Lock} />}
           {audit.origin === 'withdrawn' && <Badge label="No longer assigned" tone="warning" />}
           <Box className="ml-auto max-w-full">
-            <DueBadge audit={audit} today={localDay(device.clock.now())} />
+            <DueBadge audit={audit} today={today} />
           </Box>
         </Box>
         <Box className="gap-0.5">

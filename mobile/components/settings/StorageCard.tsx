@@ -36,7 +36,9 @@ export function StorageCard() {
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (confirmed && (await run(removeSyncedAudits))) await refetch();
+    if (!confirmed) return;
+    await removeSyncedAudits(workspace);
+    await refetch();
   };
 
   const free = typeof use?.freeBytes === 'number' ? ` · ${formatBytes(use.freeBytes)} free` : '';
@@ -49,7 +51,7 @@ export function StorageCard() {
           variant="secondary"
           className="mx-4 mb-4"
           label={`Remove ${countOf(removable, 'synced audit')}`}
-          onPress={remove}
+          onPress={() => run(remove)}
         />
       )}
     </Card>
